@@ -1,0 +1,4 @@
+import { card, time } from './common';
+import { payment } from './payment';
+
+export const translation = { card, payment, time } as const;
