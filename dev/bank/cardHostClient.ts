@@ -1,0 +1,21 @@
+import { postJson } from './postJson';
+
+export interface AuthorizationRequest {
+  tokenNumber: string;
+  amountMinor: number;
+  currency: string;
+  type: 'purchase' | 'refund';
+  merchantName: string;
+  chipData: string;
+}
+
+export type AuthorizationResult =
+  { status: 'approved' } | { status: 'declined'; declineReason: string };
+
+/** Sends a terminal's online request to the card host, as the card network does. */
+export function requestAuthorization(
+  bankUrl: string,
+  request: AuthorizationRequest,
+): Promise<AuthorizationResult> {
+  return postJson(`${bankUrl}/card-host/authorizations`, request);
+}
