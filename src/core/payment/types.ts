@@ -1,6 +1,7 @@
-export type CardNetwork = 'visa' | 'mastercard';
+import type { AuthLevel, CardNetwork, CardToken } from '../emv/types';
+
+export type { AuthLevel, CardNetwork };
 export type PaymentMode = 'quick' | 'secure';
-export type AuthLevel = 'screen' | 'unlock' | 'app';
 
 export interface TierLimits {
   maxScreenOnAmountCents: number;
@@ -12,12 +13,7 @@ export interface TierLimits {
 
 /** The first condition that rules out the level below the requested one. */
 export type AuthRequestReason =
-  | 'secureMode'
-  | 'unknownCurrency'
-  | 'terminal'
-  | 'amount'
-  | 'total'
-  | 'challenge';
+  'secureMode' | 'unknownCurrency' | 'terminal' | 'amount' | 'total' | 'challenge';
 
 export interface ExchangeRate {
   currency: string;
@@ -119,17 +115,16 @@ export interface RefillRequest {
   lastUsedAtc: number;
 }
 
+export interface PaymentKey {
+  atc: number;
+  sessionKey: string;
+  expiresAt: string;
+}
+
 export interface CardKeys {
   walletCardId: string;
-  token: {
-    number: string;
-    sequenceNumber: string;
-    /** YYMM. */
-    expiry: string;
-    aip: string;
-    issuerCountryCode: string;
-  };
-  keys: { atc: number; sessionKey: string; expiresAt: string }[];
+  token: CardToken;
+  keys: PaymentKey[];
 }
 
 /** An inclusive range of wiped keys. */
