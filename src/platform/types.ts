@@ -110,14 +110,17 @@ export interface BiometricPrompt {
   cancelLabel: string;
 }
 
+/** `failed` includes a cancelled prompt. */
+export type BiometricResult = 'passed' | 'failed' | 'enrolmentChanged';
+
 export interface Biometrics {
   /** Resolves to null if the phone has no enrolled finger or face. */
   getKind(): Promise<BiometryKind | null>;
   /** Creates a credential that is bound to the fingers or faces enrolled now. */
   createCredential(): Promise<void>;
   deleteCredential(): Promise<void>;
-  /** `failed` includes a cancelled prompt. Never rejects. */
-  authenticate(prompt: BiometricPrompt): Promise<'passed' | 'failed' | 'enrolmentChanged'>;
+  /** Never rejects. */
+  authenticate(prompt: BiometricPrompt): Promise<BiometricResult>;
 }
 
 export interface NoticeText {
@@ -161,7 +164,7 @@ export interface Lifecycle {
   isForeground(): boolean;
   subscribe(listener: (event: LifecycleEvent) => void): Unsubscribe;
   /** Keeps timers and requests running until `task` settles, also with no Activity. May nest. */
-  runBackgroundTask(task: () => Promise<void>): Promise<void>;
+  runBackgroundTask<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
 export interface SystemUi {
