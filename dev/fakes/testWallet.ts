@@ -16,6 +16,7 @@ import { createMemoryApiServer, type MemoryApiServer } from './api/memoryApiServ
 import { TERMS, VISA_CARD } from './api/sampleData';
 import { createFakePhone, type FakePhone, type FakePhoneOptions } from './fakePhone';
 import { createManualClock, type ManualClock } from './manualClock';
+import { registerTestWallet } from './runningWallets';
 
 export const TEST_PIN = '493817';
 export const WRONG_PIN = '804627';
@@ -52,14 +53,6 @@ const fastKeyDerivation: KeyDerivation = {
   deriveScryptKey: async (password, salt) => sha256(concatBytes(utf8ToBytes(password), salt)),
 };
 
-const runningWallets = new Set<Wallet>();
-
-/** Ends the timers of every test wallet. Call it after each test. */
-export function stopTestWallets(): void {
-  runningWallets.forEach((wallet) => wallet.stop());
-  runningWallets.clear();
-}
-
 /** Waits for all work that needs no timer. It also works under Jest's fake timers. */
 export async function flushPendingWork(): Promise<void> {
   await setImmediate();
@@ -82,7 +75,7 @@ export async function startTestWallet(
 
   async function startWallet(): Promise<Wallet> {
     const wallet = createWallet(phone.platform);
-    runningWallets.add(wallet);
+    registerTestWallet(wallet);
     await wallet.start();
     await flushPendingWork();
     return wallet;

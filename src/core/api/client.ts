@@ -2,9 +2,17 @@ import createClient from 'openapi-fetch';
 
 import type { Network } from '../../platform/types';
 import { ApiError, getApiFailure } from './errors';
-import type { paths } from './schema';
+import type { components, paths } from './schema';
 import { PROVISIONING_TIMEOUT_MS, sendRequest, type FetchResult } from './sendRequest';
-import type { RequestBody } from './types';
+import type {
+  BankConfig,
+  DeviceSummary,
+  EligibleCard,
+  RequestBody,
+  SyncResponse,
+  Terms,
+  WalletCard,
+} from './types';
 
 export interface ApiSession {
   deviceId: string;
@@ -23,14 +31,35 @@ type StartAuthorizedRequest<Data> = (
   deviceParameters: { path: { device_id: string } },
 ) => Promise<FetchResult<Data>>;
 
-export type ApiClient = ReturnType<typeof createApiClient>;
+/** Every method rejects with an `ApiError` if the request fails. */
+export interface ApiClient {
+  getConfig(): Promise<BankConfig>;
+  createSession(body: RequestBody<'/session', 'post'>): Promise<ApiSession>;
+  getSyncState(): Promise<SyncResponse>;
+  getTerms(): Promise<Terms>;
+  getEligibleCards(): Promise<EligibleCard[]>;
+  addWalletCard(body: RequestBody<'/wallet-cards', 'post'>): Promise<WalletCard>;
+  updateWalletCard(
+    id: string,
+    body: RequestBody<'/wallet-cards/{wallet_card_id}', 'patch'>,
+  ): Promise<WalletCard>;
+  removeWalletCard(id: string): Promise<void>;
+  refillKeys(
+    body: RequestBody<'/devices/{device_id}/keys', 'post'>,
+  ): Promise<{ cards: components['schemas']['CardKeys'][] }>;
+  revokeKeys(body: RequestBody<'/devices/{device_id}/key-revocations', 'post'>): Promise<void>;
+  getDevices(): Promise<DeviceSummary[]>;
+  updateDevice(body: RequestBody<'/devices/{device_id}', 'patch'>): Promise<void>;
+  lockDevice(body: RequestBody<'/devices/{device_id}/lock', 'post'>): Promise<void>;
+  removeDevice(): Promise<void>;
+}
 
 export function createApiClient({
   baseUrl,
   network,
   getSession,
   onUnauthorized,
-}: ApiClientOptions) {
+}: ApiClientOptions): ApiClient {
   const http = createClient<paths>({ baseUrl, fetch: (request) => network.fetch(request) });
 
   async function sendAuthorized<Data>(
@@ -70,19 +99,18 @@ export function createApiClient({
 
   return {
     getConfig: () => sendRequest((signal) => http.GET('/config', { signal })),
-    createSession: (body: RequestBody<'/session', 'post'>) =>
-      sendRequest((signal) => http.POST('/session', { signal, body })),
+    createSession: (body) => sendRequest((signal) => http.POST('/session', { signal, body })),
 
     getSyncState: () => sendAuthorized((options) => http.GET('/sync', options)),
     getTerms: () => sendAuthorized((options) => http.GET('/terms', options)),
     getEligibleCards: () => sendAuthorized((options) => http.GET('/cards/eligible', options)),
 
-    addWalletCard: (body: RequestBody<'/wallet-cards', 'post'>) =>
+    addWalletCard: (body) =>
       sendAuthorized(
         (options) => http.POST('/wallet-cards', { ...options, body }),
         PROVISIONING_TIMEOUT_MS,
       ),
-    updateWalletCard: (id: string, body: RequestBody<'/wallet-cards/{wallet_card_id}', 'patch'>) =>
+    updateWalletCard: (id, body) =>
       sendAuthorized((options) =>
         http.PATCH('/wallet-cards/{wallet_card_id}', {
           ...options,
@@ -90,7 +118,7 @@ export function createApiClient({
           body,
         }),
       ),
-    removeWalletCard: (id: string) =>
+    removeWalletCard: (id) =>
       sendAuthorized((options) =>
         http.DELETE('/wallet-cards/{wallet_card_id}', {
           ...options,
@@ -98,21 +126,21 @@ export function createApiClient({
         }),
       ),
 
-    refillKeys: (body: RequestBody<'/devices/{device_id}/keys', 'post'>) =>
+    refillKeys: (body) =>
       sendAuthorized((options, params) =>
         http.POST('/devices/{device_id}/keys', { ...options, params, body }),
       ),
-    revokeKeys: (body: RequestBody<'/devices/{device_id}/key-revocations', 'post'>) =>
+    revokeKeys: (body) =>
       sendAuthorized((options, params) =>
         http.POST('/devices/{device_id}/key-revocations', { ...options, params, body }),
       ),
 
     getDevices: () => sendAuthorized((options) => http.GET('/devices', options)),
-    updateDevice: (body: RequestBody<'/devices/{device_id}', 'patch'>) =>
+    updateDevice: (body) =>
       sendAuthorized((options, params) =>
         http.PATCH('/devices/{device_id}', { ...options, params, body }),
       ),
-    lockDevice: (body: RequestBody<'/devices/{device_id}/lock', 'post'>) =>
+    lockDevice: (body) =>
       sendAuthorized((options, params) =>
         http.POST('/devices/{device_id}/lock', { ...options, params, body }),
       ),
