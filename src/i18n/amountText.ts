@@ -28,3 +28,9 @@ export function formatAmount(
 export function formatLimit(limitCents: number): string {
   return formatCurrency(limitCents / 100, 'EUR', limitCents % 100 === 0 ? 0 : 2);
 }
+
+/** Prefixes the amount of a refund with a plus sign. */
+export function formatSignedAmount(t: TFunction, payment: PaymentDetails): string {
+  const amount = formatAmount(t, payment);
+  return payment.type === 'refund' ? t('payment.refundAmount', { amount }) : amount;
+}

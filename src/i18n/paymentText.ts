@@ -19,25 +19,45 @@ export function summarizePayment(t: TFunction, payment: PaymentDetails): string 
     : t(`payment.summary.${payment.type}`, { amount });
 }
 
-export function describeRequestReason(
+function describeAmountLimit(
   t: TFunction,
-  { level, reason, payment }: AuthRequest,
+  { level, payment }: AuthRequest,
   limits: TierLimits,
 ): string {
+  if (payment.amountMinor === 0) {
+    return t('payment.requestReason.zeroAmount');
+  }
+  // Abroad the limit depends on the terminal, so none is named.
+  if (payment.isAbroad) {
+    return t('payment.requestReason.abroadAmount');
+  }
+  if (level === 'unlock') {
+    return t('payment.requestReason.unlockAmount', {
+      limit: formatLimit(limits.maxScreenOnAmountCents),
+    });
+  }
+  return payment.amountMinor > limits.maxRecentAuthAmountCents
+    ? t('payment.requestReason.largeAmount', {
+        limit: formatLimit(limits.maxRecentAuthAmountCents),
+      })
+    : t('payment.requestReason.appAmount', { limit: formatLimit(limits.maxUnlockedAmountCents) });
+}
+
+export function describeRequestReason(
+  t: TFunction,
+  request: AuthRequest,
+  limits: TierLimits,
+): string {
+  const { level, reason } = request;
+  if (reason === 'amount') {
+    return describeAmountLimit(t, request, limits);
+  }
   if (reason === 'total') {
     const limitCents =
       level === 'app' ? limits.maxUnlockedTotalCents : limits.maxScreenOnTotalCents;
     return t(`payment.requestReason.${level}Total`, { limit: formatLimit(limitCents) });
   }
-  if (reason !== 'amount') {
-    return t(`payment.requestReason.${reason}`);
-  }
-  if (payment.amountMinor === 0) {
-    return t('payment.requestReason.zeroAmount');
-  }
-  const limitCents =
-    level === 'app' ? limits.maxUnlockedAmountCents : limits.maxScreenOnAmountCents;
-  return t(`payment.requestReason.${level}Amount`, { limit: formatLimit(limitCents) });
+  return t(`payment.requestReason.${reason}`);
 }
 
 function describeBankDecline(t: TFunction, declineReason: string | null): string {

@@ -1,5 +1,7 @@
 export const payment = {
   unknownAmount: 'Amount on terminal',
+  refundAmount: '+{{amount}}',
+  authLevel: { screen: 'Screen on', unlock: 'Phone unlocked', app: 'PIN or biometrics' },
   unknownMerchant: { purchase: 'Card payment', refund: 'Refund' },
   summary: { purchase: '{{amount}}', refund: '{{amount}} refund' },
   summaryWithMerchant: {
@@ -33,6 +35,8 @@ export const payment = {
     zeroAmount: 'A card check needs an unlocked phone.',
     unlockTotal: 'This takes you past {{limit}} since you last unlocked to pay.',
     appAmount: 'Payments over {{limit}} need confirming.',
+    largeAmount: 'Payments over {{limit}} always need confirming.',
+    abroadAmount: 'A payment of this size needs confirming.',
     appTotal: 'This takes you past {{limit}} since you last confirmed.',
   },
   tapAgain: 'Tap again to pay',
@@ -62,4 +66,46 @@ export const payment = {
     approved: { purchase: 'Paid with {{card}}.', refund: 'Refunded to {{card}}.' },
     mayNeedUnlock: '{{detail}} Your next payment may need an unlock.',
   },
+} as const;
+
+export const pay = {
+  action: 'Pay',
+  holdToTerminal: 'Hold your phone to the terminal',
+  presentmentFailed: 'Your iPhone isn’t ready to pay. Wait a moment and try again.',
+  instructions: {
+    android: 'Turn the screen on and hold your phone to the terminal.',
+    ios: 'Press Pay in your wallet, then hold your iPhone to the terminal.',
+    notDefaultWallet: 'Open Taplet, then hold your phone to the terminal.',
+  },
+  unlockPhone: 'Unlock phone',
+  biometricsTitle: 'Confirm {{summary}}',
+  secondsLeft_one: '{{count}} second left',
+  secondsLeft_other: '{{count}} seconds left',
+  useAnotherCard: 'Use another card',
+  payWith: 'Pay with',
+  payWithHint: 'For this payment only.',
+  switched: 'Tap again to pay with {{card}}',
+} as const;
+
+export const receipt = {
+  title: {
+    purchase: {
+      ...payment.status,
+      approved: 'Payment approved',
+      declined: 'Payment declined',
+      reversed: 'Payment reversed',
+    },
+    refund: {
+      ...payment.status,
+      approved: 'Refund approved',
+      declined: 'Refund declined',
+      reversed: 'Refund reversed',
+    },
+  },
+  card: 'Card',
+  time: 'Time',
+  location: 'Where',
+  confirmedWith: 'Confirmed with',
+  abroad: 'Abroad',
+  refund: 'Refund',
 } as const;

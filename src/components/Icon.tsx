@@ -1,0 +1,22 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '../hooks/useTheme';
+import type { ColorName } from '../styles/theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the label belongs to the control or text beside it. */
+export function Icon({ name, size = 24, color = 'foreground' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,66 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAction } from '../hooks/useAction';
+import { useLayout } from '../hooks/useLayout';
+import { useTheme } from '../hooks/useTheme';
+
+/** The background and safe area of a screen. */
+export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const padding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <View className="flex-1 bg-background" style={padding}>
+      {children}
+    </View>
+  );
+}
+
+interface ScreenProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Fixed at the bottom. With large text it scrolls, so that it cannot displace the content. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function Screen({ children, header, footer, onRefresh }: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
+  const [handleRefresh, isRefreshing] = useAction(() => onRefresh?.());
+
+  return (
+    <ScreenFrame>
+      {header}
+      <ScrollView
+        contentContainerClassName="grow gap-3 px-4 pb-4 pt-1"
+        tabIndex={0}
+        alwaysBounceVertical={onRefresh !== undefined}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={handleRefresh}
+              colors={[colors['on-accent']]}
+              progressBackgroundColor={colors.accent}
+              tintColor={colors['foreground-muted']}
+            />
+          )
+        }
+      >
+        {children}
+        {hasLargeText && footer}
+      </ScrollView>
+      {!hasLargeText && footer && <View className="gap-3 px-4 pb-4 pt-2">{footer}</View>}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '../hooks/useTheme';
+import type { ColorName } from '../styles/theme';
+
+/** Decorative: the text beside it names what is pending. */
+export function Spinner({ color = 'foreground' }: { color?: ColorName }): ReactNode {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-hidden color={colors[color]} />;
+}

@@ -1,0 +1,35 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { PressableRow, type PressableRowProps } from './Row';
+
+const THUMB_OFFSET = 20;
+
+export function SwitchRow({
+  isChecked,
+  ...props
+}: Omit<PressableRowProps, 'role' | 'trailing'>): ReactNode {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isChecked ? THUMB_OFFSET : 0, { duration: 160 }) }],
+  }));
+  const indicator = (
+    <View
+      className={clsx(
+        'w-12 items-start rounded-full p-[3px]',
+        isChecked ? 'bg-accent' : 'bg-border',
+      )}
+    >
+      <Animated.View style={thumbStyle}>
+        <View
+          className={clsx(
+            'h-[22px] w-[22px] rounded-full',
+            isChecked ? 'bg-on-accent' : 'bg-foreground-muted',
+          )}
+        />
+      </Animated.View>
+    </View>
+  );
+  return <PressableRow role="switch" isChecked={isChecked} trailing={indicator} {...props} />;
+}

@@ -1,0 +1,49 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+// Display sizes scale less than body text, as in the system's own type scale.
+const VARIANTS = {
+  amount: { className: 'font-extrabold text-amount', maxScale: 1.15 },
+  title: { className: 'font-extrabold text-title', maxScale: 1.4 },
+  digit: { className: 'font-bold text-title', maxScale: 1.4 },
+  heading: { className: 'font-bold text-heading', maxScale: 1.8 },
+  body: { className: 'font-medium text-body', maxScale: 2 },
+  bodyBold: { className: 'font-bold text-body', maxScale: 2 },
+  small: { className: 'font-medium text-small', maxScale: 2 },
+  smallBold: { className: 'font-bold text-small', maxScale: 2 },
+  caption: { className: 'font-medium text-caption', maxScale: 2 },
+  captionBold: { className: 'font-bold text-caption', maxScale: 2 },
+};
+
+const COLOR_CLASSES = {
+  foreground: 'text-foreground',
+  'foreground-muted': 'text-foreground-muted',
+  'on-accent': 'text-on-accent',
+  'on-dark': 'text-on-dark',
+  success: 'text-success',
+  warning: 'text-warning',
+  danger: 'text-danger',
+};
+
+export type TextColor = keyof typeof COLOR_CLASSES;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  color?: TextColor;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  className,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      className={clsx(VARIANTS[variant].className, COLOR_CLASSES[color], className)}
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      {...props}
+    />
+  );
+}

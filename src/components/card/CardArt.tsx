@@ -1,0 +1,76 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { WalletCard } from '../../core/api/types';
+import { getCardDesign, type CardProduct } from '../../styles/cardDesigns';
+import { Text } from '../Text';
+import { CardBackground } from './CardBackground';
+import { ContactlessMark } from './ContactlessMark';
+import { NetworkMark } from './NetworkMark';
+
+// The card has a fixed aspect ratio, so its text cannot scale freely.
+const MAX_FONT_SCALE = 1.2;
+
+interface CardArtProps {
+  /** An illustration has no `last4` or `network`. */
+  card: CardProduct & Partial<Pick<WalletCard, 'last4' | 'network'>>;
+  badges?: string[];
+  isDimmed?: boolean;
+}
+
+export function CardArt({ card, badges = [], isDimmed = false }: CardArtProps): ReactNode {
+  const { t } = useTranslation();
+  const color = isDimmed ? 'on-dark' : getCardDesign(card).textColor;
+  const isDark = color === 'on-dark';
+
+  return (
+    <View className="aspect-card w-full overflow-hidden rounded-panel">
+      <CardBackground card={card} />
+      {isDimmed && <View className="absolute inset-0 bg-zinc-800/80" />}
+      <View className="absolute inset-0 justify-between px-5 py-4">
+        <View className="h-7 flex-row items-start gap-2">
+          <Text
+            variant="bodyBold"
+            color={color}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="flex-1"
+          >
+            {t(`card.product.${card.kind}.${card.funding}`)}
+          </Text>
+          <View className="items-end gap-1.5">
+            {badges.map((badge) => (
+              <View
+                key={badge}
+                className={clsx('rounded-full px-2.5 py-1', isDark ? 'bg-on-dark' : 'bg-on-accent')}
+              >
+                <Text
+                  variant="captionBold"
+                  color={isDark ? 'on-accent' : 'on-dark'}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                >
+                  {badge}
+                </Text>
+              </View>
+            ))}
+          </View>
+        </View>
+        <ContactlessMark size={28} color={color} />
+        <View className="h-8 flex-row items-center justify-between">
+          {card.last4 !== undefined && (
+            <Text
+              variant="heading"
+              color={color}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="tracking-[1.5px]"
+            >
+              {t('card.maskedNumber', { last4: card.last4 })}
+            </Text>
+          )}
+          {card.network && <NetworkMark network={card.network} color={color} />}
+        </View>
+      </View>
+    </View>
+  );
+}

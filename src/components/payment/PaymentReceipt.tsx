@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { HistoryEntry } from '../../core/payment/types';
+import { usePlatform } from '../../hooks/useAppContext';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { formatMaskedCard } from '../../i18n/cardText';
+import { formatDateTime } from '../../i18n/dateText';
+import { describePaymentStatus } from '../../i18n/paymentText';
+import { selectIsOnline } from '../../store/device/selectors';
+import { Panel } from '../Panel';
+import { ValueRow } from '../ValueRow';
+import { PaymentOutcome } from './PaymentOutcome';
+
+export function PaymentReceipt({ entry }: { entry: HistoryEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const isOnline = useAppSelector(selectIsOnline);
+  const explanation =
+    entry.status === 'approved' ? null : describePaymentStatus(t, entry, isOnline);
+
+  return (
+    <PaymentOutcome status={entry.status} payment={entry} explanation={explanation}>
+      <Panel>
+        <ValueRow label={t('receipt.card')} value={formatMaskedCard(t, entry.card)} />
+        <ValueRow
+          label={t('receipt.time')}
+          value={formatDateTime(t, entry.timeMs, clock.getTimeMs())}
+        />
+        {entry.isAbroad && <ValueRow label={t('receipt.location')} value={t('receipt.abroad')} />}
+        <ValueRow
+          label={t('receipt.confirmedWith')}
+          value={t(`payment.authLevel.${entry.authLevel}`)}
+        />
+      </Panel>
+    </PaymentOutcome>
+  );
+}

@@ -1,0 +1,78 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { HistoryEntry } from '../../core/payment/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayout } from '../../hooks/useLayout';
+import { formatSignedAmount } from '../../i18n/amountText';
+import { formatCardName } from '../../i18n/cardText';
+import { TONE_COLORS } from '../../styles/theme';
+import { IconTile } from '../IconTile';
+import { PressableRow } from '../Row';
+import { Text } from '../Text';
+import { STATUS_APPEARANCE } from './statusAppearance';
+
+function MerchantTile({ entry }: { entry: HistoryEntry }): ReactNode {
+  const [initial] = Array.from(entry.merchantName ?? '');
+  if (entry.type === 'refund') {
+    return <IconTile icon="arrow-u-left-top" tone="success" />;
+  }
+  if (initial === undefined) {
+    return <IconTile icon="contactless-payment" />;
+  }
+  return (
+    <View className="h-10 w-10 items-center justify-center rounded-tile bg-surface-muted">
+      <Text variant="bodyBold" maxFontSizeMultiplier={1}>
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+export function PaymentRow({
+  entry,
+  timeLabel,
+}: {
+  entry: HistoryEntry;
+  timeLabel: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { hasLargeText } = useLayout();
+  const title = entry.merchantName ?? t(`payment.unknownMerchant.${entry.type}`);
+  const amount = formatSignedAmount(t, entry);
+  const status = t(`payment.status.${entry.status}`);
+  const isVoid = entry.status === 'declined' || entry.status === 'reversed';
+  const details = [
+    timeLabel,
+    formatCardName(t, entry.card),
+    ...(entry.type === 'refund' ? [t('receipt.refund')] : []),
+    ...(entry.isAbroad ? [t('receipt.abroad')] : []),
+  ];
+
+  return (
+    <PressableRow
+      label={[title, amount, status, ...details].join(', ')}
+      title={title}
+      subtitle={details.join(' · ')}
+      leading={<MerchantTile entry={entry} />}
+      detail={
+        <View className={clsx('gap-0.5', !hasLargeText && 'items-end')}>
+          <Text
+            variant="smallBold"
+            color={isVoid ? 'foreground-muted' : 'foreground'}
+            className={clsx(isVoid && 'line-through')}
+          >
+            {amount}
+          </Text>
+          <Text variant="caption" color={TONE_COLORS[STATUS_APPEARANCE[entry.status].tone]}>
+            {status}
+          </Text>
+        </View>
+      }
+      onPress={() => navigation.navigate('PaymentDetail', { entryId: entry.id })}
+    />
+  );
+}
