@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FailureScreen } from '../../components/FailureScreen';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import type { ApiFailure, EligibleCard } from '../../core/api/types';
+import { useAction } from '../../hooks/useAction';
+import { usePlatform } from '../../hooks/useAppContext';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import type { ScreenProps } from '../../routes/types';
+import { addCard } from '../../store/account/cardThunks';
+import { useGetEligibleCardsQuery, useGetTermsQuery } from '../../store/queries';
+import { CardSelection } from './CardSelection';
+import { ProvisioningFailure, ProvisioningProgress } from './Provisioning';
+
+interface Attempt {
+  card: EligibleCard;
+  termsVersion: string;
+  failure: ApiFailure | null;
+}
+
+export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { haptics } = usePlatform();
+  const cardsQuery = useGetEligibleCardsQuery();
+  const termsQuery = useGetTermsQuery();
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
+
+  const [provisionCard, isProvisioning] = useAction(
+    async (card: EligibleCard, termsVersion: string) => {
+      setAttempt({ card, termsVersion, failure: null });
+      const result = await dispatch(addCard(card.id, termsVersion));
+      haptics.play(result === 'added' ? 'success' : 'error');
+      if (result !== 'added') {
+        setAttempt({ card, termsVersion, failure: result });
+      } else if (navigation.isFocused()) {
+        navigation.replace('CardAdded', { cardId: card.id });
+      }
+    },
+  );
+
+  async function reloadCards(): Promise<void> {
+    setAttempt(null);
+    await Promise.all([cardsQuery.refetch(), termsQuery.refetch()]);
+  }
+
+  if (attempt?.failure) {
+    return (
+      <ProvisioningFailure
+        failure={attempt.failure}
+        onRetry={() => provisionCard(attempt.card, attempt.termsVersion)}
+        onChooseCard={reloadCards}
+      />
+    );
+  }
+  if (attempt && isProvisioning) {
+    return <ProvisioningProgress card={attempt.card} />;
+  }
+
+  const isFetching = cardsQuery.isFetching || termsQuery.isFetching;
+  const loadError = cardsQuery.error ?? termsQuery.error;
+  if (loadError && !isFetching) {
+    return (
+      <FailureScreen
+        title={t('addCard.title')}
+        error={loadError}
+        offlineBody={t('addCard.offline')}
+        onRetry={reloadCards}
+      />
+    );
+  }
+  if (isFetching || !cardsQuery.data || !termsQuery.data) {
+    return (
+      <Screen header={<BackHeader title={t('addCard.title')} />}>
+        <Skeleton shape="rows" />
+      </Screen>
+    );
+  }
+  return <CardSelection cards={cardsQuery.data} terms={termsQuery.data} onSubmit={provisionCard} />;
+}
