@@ -5,7 +5,7 @@ import { readByte, type Hex } from './hex';
 import { TAG } from './tags';
 import { encodeTlv } from './tlv';
 import { encodeTrack2 } from './track2';
-import type { CardApplication, CardDecision, CardToken, TerminalVerification } from './types';
+import type { CardApplication, CardDecision, TerminalVerification } from './types';
 
 const CDOL: DataObjectList = [
   ...CRYPTOGRAM_DOL,
