@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from fastapi import APIRouter, status
+
+from taplet.authorizations import service, verification
+from taplet.authorizations.schemas import (
+    AuthorizationRequest,
+    AuthorizationResponse,
+    AuthorizationResult,
+)
+from taplet.jobs.dispatcher import DispatcherDep
+from taplet.web.dependencies import ResourcesDep, SessionDep
+
+issuer_router = APIRouter(prefix="/authorizations")
+
+
+@issuer_router.post("")
+async def authorize_payment(
+    body: AuthorizationRequest, resources: ResourcesDep
+) -> AuthorizationResponse:
+    """Verify a cryptogram and consume its key. A retry returns the first answer."""
+    async with resources.authorization_engine.connect() as connection:
+        return await verification.authorize_payment(
+            connection, body, resources.key_cipher, resources.settings.bank_country_code
+        )
+
+
+@issuer_router.put("/{authorization_id}/result", status_code=status.HTTP_204_NO_CONTENT)
+async def report_authorization_result(
+    authorization_id: UUID,
+    body: AuthorizationResult,
+    session: SessionDep,
+    dispatcher: DispatcherDep,
+) -> None:
+    """Report the card host's decision, or a later reversal."""
+    authorization = await service.record_result(session, authorization_id, body)
+    if authorization.device_id is not None:
+        dispatcher.notify_devices(authorization.device_id)

@@ -1,0 +1,17 @@
+AID = 0x84  # application identifier
+AIP = 0x82  # application interchange profile
+AMOUNT = 0x9F02
+ATC = 0x9F36  # application transaction counter
+CID = 0x9F27  # cryptogram information data
+CRYPTOGRAM = 0x9F26
+CTQ = 0x9F6C  # card transaction qualifiers (Visa)
+CURRENCY = 0x5F2A
+CVM_RESULTS = 0x9F34  # cardholder verification method results (Mastercard)
+IAD = 0x9F10  # issuer application data
+OTHER_AMOUNT = 0x9F03
+SEQUENCE_NUMBER = 0x5F34
+TERMINAL_COUNTRY = 0x9F1A
+TRANSACTION_DATE = 0x9A
+TRANSACTION_TYPE = 0x9C
+TVR = 0x95  # terminal verification results
+UNPREDICTABLE_NUMBER = 0x9F37

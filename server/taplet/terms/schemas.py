@@ -1,0 +1,6 @@
+from taplet.schemas import Schema
+
+
+class Terms(Schema):
+    version: str
+    text: str
