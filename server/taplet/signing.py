@@ -5,11 +5,10 @@ from enum import StrEnum
 from uuid import UUID
 
 import jwt
+from pydantic import Secret
 
 from taplet.errors import InvalidBearerTokenError
 from taplet.settings import ApiSettings
-
-_ALGORITHM = "HS256"
 
 
 class Audience(StrEnum):
@@ -28,7 +27,7 @@ def sign_bearer_token(settings: ApiSettings, audience: Audience, subject_id: UUI
         "iat": now,
         "exp": now + _LIFETIMES[audience],
     }
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.session_secret))
 
 
 def verify_bearer_token(settings: ApiSettings, audience: Audience, token: str) -> UUID:
@@ -37,8 +36,7 @@ def verify_bearer_token(settings: ApiSettings, audience: Audience, token: str) -
         try:
             claims = jwt.decode(
                 token,
-                secret.get_secret_value(),
-                algorithms=[_ALGORITHM],
+                _load_key(secret),
                 audience=audience,
                 # The clock of the API process that signed the token may be ahead of this one.
                 options={"require": ["exp", "sub"], "verify_iat": False},
@@ -47,3 +45,7 @@ def verify_bearer_token(settings: ApiSettings, audience: Audience, token: str) -
             continue
         return UUID(claims["sub"])
     raise InvalidBearerTokenError
+
+
+def _load_key(secret: Secret[str]) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), "HS256")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, BackgroundTasks, status
 
 from taplet.authorizations import service, verification
 from taplet.authorizations.schemas import (
@@ -8,7 +8,7 @@ from taplet.authorizations.schemas import (
     AuthorizationResponse,
     AuthorizationResult,
 )
-from taplet.jobs.dispatcher import DispatcherDep
+from taplet.jobs.dispatcher import Dispatcher, DispatcherDep
 from taplet.web.dependencies import ResourcesDep, SessionDep
 
 issuer_router = APIRouter(prefix="/authorizations")
@@ -16,13 +16,17 @@ issuer_router = APIRouter(prefix="/authorizations")
 
 @issuer_router.post("")
 async def authorize_payment(
-    body: AuthorizationRequest, resources: ResourcesDep
+    body: AuthorizationRequest, resources: ResourcesDep, background_tasks: BackgroundTasks
 ) -> AuthorizationResponse:
     """Verify a cryptogram and consume its key. A retry returns the first answer."""
     async with resources.authorization_engine.connect() as connection:
-        return await verification.authorize_payment(
+        response, device_id = await verification.authorize_payment(
             connection, body, resources.key_cipher, resources.settings.bank_country_code
         )
+    # A decline is final. For a verified payment, the phone waits for the card host's result.
+    if device_id is not None and response.decision == "declined":
+        Dispatcher(background_tasks, resources).notify_devices(device_id)
+    return response
 
 
 @issuer_router.put("/{authorization_id}/result", status_code=status.HTTP_204_NO_CONTENT)

@@ -69,7 +69,8 @@ async def authorize_payment(
     request: AuthorizationRequest,
     cipher: MultiFernet,
     bank_country_code: str,
-) -> AuthorizationResponse:
+) -> tuple[AuthorizationResponse, UUID | None]:
+    """Return the answer, and the device whose history gained a transaction, if any."""
     decision = await _decide_request(connection, request, cipher, bank_country_code)
     authorization_id = await _insert_authorization(connection, request, decision)
 
@@ -79,10 +80,15 @@ async def authorize_payment(
         decision = replace(decision, decline_reason=decline_reason, consumed_atc=None)
         authorization_id = await _insert_authorization(connection, request, decision)
     if authorization_id is None:
-        return await _get_first_response(connection, request)
+        return await _get_first_response(connection, request), None
 
-    card_id = decision.token.card_id if decision.token else None
-    return _build_response(authorization_id, card_id, decision.auth_level, decision.decline_reason)
+    token = decision.token
+    if token is None or decision.consumed_atc is None:
+        return _build_response(authorization_id, None, None, decision.decline_reason), None
+    response = _build_response(
+        authorization_id, token.card_id, decision.auth_level, decision.decline_reason
+    )
+    return response, token.device_id
 
 
 async def _decide_request(

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from aiosmtplib import SMTPException
+from aiosmtplib import SMTPException, SMTPRecipientsRefused, SMTPResponseException
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import ValidationError
@@ -42,10 +42,13 @@ async def send_pending_mail(session: AsyncSession, settings: WorkerSettings) -> 
             logger.warning("mail_not_sent", mail_id=mail.id, error=str(error))
             await _schedule_retry(session, mail)
             await session.commit()
-            # Further timeouts would keep this worker from provisioning cards.
-            return
-        await session.delete(mail)
-        await session.commit()
+            # Unless the server refused this one message, the next would fail too, and a batch
+            # of timeouts would keep the worker from provisioning cards.
+            if not isinstance(error, SMTPResponseException | SMTPRecipientsRefused):
+                return
+        else:
+            await session.delete(mail)
+            await session.commit()
 
 
 async def _send_mail(session: AsyncSession, settings: WorkerSettings, mail: PendingMail) -> None:

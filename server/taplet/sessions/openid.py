@@ -14,6 +14,8 @@ from taplet.sessions.schemas import SessionRequest
 from taplet.settings import ApiSettings
 
 _TIMEOUT_SECONDS = 5
+# Authlib creates an HTTP client per request. Each would block the loop to load the certificates.
+_SSL_CONTEXT = httpx2.create_ssl_context()
 
 logger = structlog.get_logger()
 
@@ -34,7 +36,7 @@ class OpenIdClient:
             client_id=settings.oidc_client_id,
             client_secret=secret.get_secret_value() if secret else None,
             server_metadata_url=f"{issuer}/.well-known/openid-configuration",
-            client_kwargs={"timeout": _TIMEOUT_SECONDS},
+            client_kwargs={"timeout": _TIMEOUT_SECONDS, "verify": _SSL_CONTEXT},
         )
 
     async def verify_sign_in(self, request: SessionRequest) -> IdentityClaims:
