@@ -10,13 +10,28 @@ import { revokeAuthorizations } from './revokeAuthorizations';
 import { selectAreBiometricsEnabled, selectIsWalletLocked } from './selectors';
 import { checkPassed, type PassedCheck } from './slice';
 
-function recordPassedCheck(method: PassedCheck['method']): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { engine, platform }) => {
+/**
+ * `revocationCount` is the value from the start of the check. A screen lock or a failed device
+ * check since then voids the check, which would otherwise unlock the app and permit refills.
+ */
+function recordPassedCheck(
+  method: PassedCheck['method'],
+  revocationCount: number,
+): AppThunk<Promise<'passed' | 'interrupted'>> {
+  return async (dispatch, getState, { engine, platform }) => {
+    const isInterrupted = (): boolean => getState().auth.revocationCount !== revocationCount;
+    if (isInterrupted()) {
+      return 'interrupted';
+    }
     await engine.recordAppAuth();
     dispatch(refreshPaymentSnapshot());
+    if (isInterrupted()) {
+      return 'interrupted';
+    }
     dispatch(checkPassed({ method, elapsedMs: platform.clock.getElapsedMs() }));
     // After a key wipe, refills wait for this check.
     dispatch(startBackgroundTask(syncWallet()));
+    return 'passed';
   };
 }
 
@@ -37,13 +52,14 @@ export function setInitialPin(
   { useBiometrics }: { useBiometrics: boolean },
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { credentials }) => {
-    if (!getState().auth.isPinSetupAllowed) {
+    const { isPinSetupAllowed, revocationCount } = getState().auth;
+    if (!isPinSetupAllowed) {
       throw new Error('setInitialPin requires isPinSetupAllowed, which a sign-in sets');
     }
     await dispatch(disableBiometrics());
     await credentials.setPin(pin);
-    await dispatch(recordPassedCheck('pin'));
-    if (useBiometrics) {
+    const result = await dispatch(recordPassedCheck('pin', revocationCount));
+    if (result === 'passed' && useBiometrics) {
       await dispatch(enableBiometricsIfPossible());
     }
   };
@@ -56,34 +72,40 @@ export function changePin(newPin: string): AppThunk<Promise<void>> {
   };
 }
 
-export function verifyPin(pin: string): AppThunk<Promise<PinCheckResult>> {
+export function verifyPin(pin: string): AppThunk<Promise<PinCheckResult | 'interrupted'>> {
   return async (dispatch, getState, { credentials }) => {
-    const result = await credentials.checkPin(pin);
-    if (result === 'locked') {
+    const { revocationCount } = getState().auth;
+    const pinResult = await credentials.checkPin(pin);
+    if (pinResult === 'locked') {
       dispatch(revokeAuthorizations());
       dispatch(startBackgroundTask(syncWallet()));
-    } else if (result === 'passed') {
-      await dispatch(recordPassedCheck('pin'));
-      if (getState().auth.credentials?.biometricsState === 'awaitingPin') {
-        await dispatch(enableBiometricsIfPossible());
-      }
+    }
+    if (pinResult !== 'passed') {
+      return pinResult;
+    }
+    const result = await dispatch(recordPassedCheck('pin', revocationCount));
+    if (result === 'passed' && getState().auth.credentials?.biometricsState === 'awaitingPin') {
+      await dispatch(enableBiometricsIfPossible());
     }
     return result;
   };
 }
 
-export function verifyBiometrics(prompt: BiometricPrompt): AppThunk<Promise<BiometricResult>> {
+export function verifyBiometrics(
+  prompt: BiometricPrompt,
+): AppThunk<Promise<BiometricResult | 'interrupted'>> {
   return async (dispatch, getState, { credentials, platform }) => {
     if (!selectAreBiometricsEnabled(getState()) || selectIsWalletLocked(getState())) {
       return 'failed';
     }
+    const { revocationCount } = getState().auth;
     const result = await platform.biometrics.authenticate(prompt);
     if (result === 'enrolmentChanged') {
       await credentials.setBiometricsState('awaitingPin');
-    } else if (result === 'passed') {
-      await dispatch(recordPassedCheck('biometrics'));
     }
-    return result;
+    return result === 'passed'
+      ? dispatch(recordPassedCheck('biometrics', revocationCount))
+      : result;
   };
 }
 

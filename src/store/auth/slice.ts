@@ -13,9 +13,16 @@ interface AuthState {
   lastCheck: PassedCheck | null;
   /** Granted by a sign-in at the bank, until the PIN is set or the app locks. */
   isPinSetupAllowed: boolean;
+  /** A PIN or biometric check is void if this changes while it runs. */
+  revocationCount: number;
 }
 
-const initialState: AuthState = { credentials: null, lastCheck: null, isPinSetupAllowed: false };
+const initialState: AuthState = {
+  credentials: null,
+  lastCheck: null,
+  isPinSetupAllowed: false,
+  revocationCount: 0,
+};
 
 export const authSlice = createSlice({
   name: 'auth',
@@ -35,7 +42,16 @@ export const authSlice = createSlice({
       state.lastCheck = null;
       state.isPinSetupAllowed = false;
     },
+    authorizationsRevoked(state) {
+      state.revocationCount += 1;
+    },
   },
 });
 
-export const { credentialsChanged, pinSetupAllowed, checkPassed, appLocked } = authSlice.actions;
+export const {
+  credentialsChanged,
+  pinSetupAllowed,
+  checkPassed,
+  appLocked,
+  authorizationsRevoked,
+} = authSlice.actions;
