@@ -62,7 +62,12 @@ export default defineConfig(
   {
     files: ['**/*.{ts,mts,tsx}'],
     extends: [typescript.configs.recommended],
-    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
   },
   {
     files: ['{src,dev}/**/*.{ts,mts,tsx}'],

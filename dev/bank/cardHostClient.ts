@@ -1,13 +1,5 @@
+import type { AuthorizationRequest } from '../terminal/terminal';
 import { postJson } from './postJson';
-
-export interface AuthorizationRequest {
-  tokenNumber: string;
-  amountMinor: number;
-  currency: string;
-  type: 'purchase' | 'refund';
-  merchantName: string;
-  chipData: string;
-}
 
 export type AuthorizationResult =
   { status: 'approved' } | { status: 'declined'; declineReason: string };

@@ -6,7 +6,7 @@ export async function postJson<Result>(url: string, body: object = {}): Promise<
     body: JSON.stringify(body),
   });
   if (!response.ok) {
-    throw new Error(`POST ${url} returned ${response.status}: ${await response.text()}`);
+    throw new Error((await response.text()) || `POST ${url} returned ${response.status}`);
   }
   return (await response.json()) as Result;
 }

@@ -1,0 +1,4 @@
+<!doctype html>
+<html lang="en">
+  <meta charset="utf-8" /><meta name="color-scheme" content="light dark" /><title>Signed in</title>
+</html>
