@@ -12,8 +12,9 @@ interface RowProps {
   subtitle?: string;
   titleColor?: TextColor;
   leading?: ReactNode;
-  /** Text at the end of the row. With large text it moves below the title. */
+  /** Text at the end of the row. With large text or `isStacked` it is below the title. */
   detail?: ReactNode;
+  isStacked?: boolean;
   /** An icon or control of fixed size at the end of the row. */
   trailing?: ReactNode;
 }
@@ -24,16 +25,15 @@ export function Row({
   titleColor,
   leading,
   detail,
+  isStacked = false,
   trailing,
 }: RowProps): ReactNode {
-  const { hasLargeText } = useLayout();
+  const isColumn = useLayout().hasLargeText || isStacked;
   return (
     <View className="min-h-14 flex-row items-center gap-3 py-3">
       {leading}
-      <View
-        className={clsx('flex-1 gap-2', hasLargeText ? 'items-start' : 'flex-row items-center')}
-      >
-        <View className={clsx('gap-0.5', hasLargeText ? 'self-stretch' : 'flex-1')}>
+      <View className={clsx('flex-1 gap-2', isColumn ? 'items-start' : 'flex-row items-center')}>
+        <View className={clsx('gap-0.5', isColumn ? 'self-stretch' : 'flex-1')}>
           <Text variant="smallBold" color={titleColor}>
             {title}
           </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,9 @@ export function Sheet({ label, isVisible, onClose, children }: SheetProps): Reac
     <Modal
       aria-label={label}
       isVisible={isVisible}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="flex-1 bg-black" />
+      }
       onBackButtonPress={onClose}
       onSwipeComplete={onClose}
       swipeDirection="down"

@@ -33,13 +33,17 @@ export function StatusMessage({
   body,
   children,
 }: StatusMessageProps): ReactNode {
-  const { isCompact } = useLayout();
+  const { isCompact, hasLargeText } = useLayout();
   useAnnouncement(title);
   return (
     <View className={clsx('grow justify-center', isCompact ? 'gap-4 pt-2' : 'gap-6 py-6')}>
       <View className="items-center">{illustration}</View>
-      <View className={clsx('gap-2', !isCompact && 'px-4')}>
-        <Text role="heading" variant={isCompact ? 'heading' : 'title'} className="text-center">
+      <View className={clsx('gap-2', !hasLargeText && 'px-4')}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          className={clsx('text-center', !hasLargeText && 'px-3')}
+        >
           {title}
         </Text>
         <Text

@@ -17,6 +17,7 @@ const VARIANTS = {
 };
 
 const COLOR_CLASSES = {
+  background: 'text-background',
   foreground: 'text-foreground',
   'foreground-muted': 'text-foreground-muted',
   'on-accent': 'text-on-accent',

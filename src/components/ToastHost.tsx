@@ -3,29 +3,39 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { Banner } from './Banner';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
-  // The library keeps a hidden toast mounted, where a screen reader would still find it.
-  if (!isVisible || !text1) {
-    return null;
-  }
+// Clears the tab bar or a screen's primary button.
+const BOTTOM_OFFSET = 80;
+
+function ToastMessage({ message, isError }: { message: string; isError: boolean }): ReactNode {
+  useAnnouncement(message);
   return (
-    <View className="mx-4 self-stretch rounded-panel bg-surface shadow-lg shadow-black/30">
-      {type === 'error' ? (
-        <Banner tone="danger" message={text1} />
-      ) : (
-        <Banner tone="success" icon="check-circle-outline" message={text1} />
-      )}
+    <View
+      accessible
+      role="alert"
+      className="pointer-events-none max-w-[90%] flex-row items-center gap-2.5 rounded-panel bg-foreground px-4 py-3.5"
+    >
+      <Icon name={isError ? 'alert-circle' : 'check-circle'} size={20} color="background" />
+      <Text variant="smallBold" color="background" className="shrink">
+        {message}
+      </Text>
     </View>
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
-const HEADER_HEIGHT = 60;
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
+  // The library keeps a hidden toast mounted, where a screen reader would still find it.
+  return isVisible && text1 ? <ToastMessage message={text1} isError={type === 'error'} /> : null;
+}
 
-/** Shows toasts below the header, so that they never cover the Back button. */
+const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
+
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
 }

@@ -1,10 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_WIDTH = 360;
 const MAX_REGULAR_FONT_SCALE = 1.3;
 
 export function useLayout(): { isCompact: boolean; hasLargeText: boolean } {
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const hasLargeText = fontScale > MAX_REGULAR_FONT_SCALE;
-  return { isCompact: height < MIN_REGULAR_HEIGHT || hasLargeText, hasLargeText };
+  const isSmallWindow = width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT;
+  return { isCompact: isSmallWindow || hasLargeText, hasLargeText };
 }

@@ -11,7 +11,7 @@ function getRelativeDayName(t: TFunction, timeMs: number, nowMs: number): string
 }
 
 export function formatTime(timeMs: number): string {
-  return new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }).format(timeMs);
+  return new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).format(timeMs);
 }
 
 /** For example "Today" or "Monday 4 January". */
@@ -24,7 +24,7 @@ export function formatDay(t: TFunction, timeMs: number, nowMs: number): string {
   );
 }
 
-/** For example "Today, 9:41" or "4 Jan, 10:18". */
+/** For example "Today, 09:41" or "4 Jan, 10:18". */
 export function formatDateTime(t: TFunction, timeMs: number, nowMs: number): string {
   const day =
     getRelativeDayName(t, timeMs, nowMs) ??

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type VerifyPurpose = 'confirmPayment' | 'enableQuickMode' | 'enableBiometrics';
+
 export type TabParamList = {
   Dashboard: undefined;
   History: undefined;
@@ -23,7 +25,7 @@ export type RootStackParamList = {
   WalletSetup: undefined;
   CardDetail: { walletCardId: string };
   PaymentDetail: { entryId: string };
-  Verify: { purpose: 'confirmPayment' | 'enableQuickMode' | 'enableBiometrics' };
+  Verify: { purpose: VerifyPurpose };
   Security: undefined;
   ChangePin: undefined;
   Devices: undefined;

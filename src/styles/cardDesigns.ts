@@ -1,6 +1,8 @@
 import type { WalletCard } from '../core/api/types';
 
-export type CardProduct = Pick<WalletCard, 'kind' | 'funding'>;
+/** A card that is not in the wallet has no `status`. */
+export type CardProduct = Pick<WalletCard, 'kind' | 'funding'> &
+  Partial<Pick<WalletCard, 'status'>>;
 
 interface CardDesign {
   gradient: [startColor: string, endColor: string];
@@ -19,6 +21,12 @@ const CARD_DESIGNS: Record<CardProduct['kind'], Record<CardProduct['funding'], C
   },
 };
 
-export function getCardDesign({ kind, funding }: CardProduct): CardDesign {
-  return CARD_DESIGNS[kind][funding];
+const SUSPENDED_DESIGN: CardDesign = {
+  gradient: ['#DDE1E7', '#A3ABB8'],
+  textColor: 'on-accent',
+  ringOpacity: 0.35,
+};
+
+export function getCardDesign({ kind, funding, status }: CardProduct): CardDesign {
+  return status === 'suspended' ? SUSPENDED_DESIGN : CARD_DESIGNS[kind][funding];
 }

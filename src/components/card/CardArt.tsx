@@ -14,21 +14,19 @@ import { NetworkMark } from './NetworkMark';
 const MAX_FONT_SCALE = 1.2;
 
 interface CardArtProps {
-  /** An illustration has no `last4` or `network`. */
+  /** An illustration may omit `last4` and `network`. */
   card: CardProduct & Partial<Pick<WalletCard, 'last4' | 'network'>>;
   badges?: string[];
-  isDimmed?: boolean;
 }
 
-export function CardArt({ card, badges = [], isDimmed = false }: CardArtProps): ReactNode {
+export function CardArt({ card, badges = [] }: CardArtProps): ReactNode {
   const { t } = useTranslation();
-  const color = isDimmed ? 'on-dark' : getCardDesign(card).textColor;
+  const color = getCardDesign(card).textColor;
   const isDark = color === 'on-dark';
 
   return (
     <View className="aspect-card w-full overflow-hidden rounded-panel">
       <CardBackground card={card} />
-      {isDimmed && <View className="absolute inset-0 bg-zinc-800/80" />}
       <View className="absolute inset-0 justify-between px-5 py-4">
         <View className="h-7 flex-row items-start gap-2">
           <Text
@@ -58,16 +56,14 @@ export function CardArt({ card, badges = [], isDimmed = false }: CardArtProps): 
         </View>
         <ContactlessMark size={28} color={color} />
         <View className="h-8 flex-row items-center justify-between">
-          {card.last4 !== undefined && (
-            <Text
-              variant="heading"
-              color={color}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              className="tracking-[1.5px]"
-            >
-              {t('card.maskedNumber', { last4: card.last4 })}
-            </Text>
-          )}
+          <Text
+            variant="heading"
+            color={color}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="tracking-[0.4px]"
+          >
+            {t('card.maskedNumber', { last4: card.last4 ?? '' })}
+          </Text>
           {card.network && <NetworkMark network={card.network} color={color} />}
         </View>
       </View>

@@ -23,13 +23,18 @@ export function CardOption({
   disabledBadge,
 }: CardOptionProps): ReactNode {
   const { t } = useTranslation();
+  const { last4, expiry } = card;
   return (
     <RadioRow
       label={describeCard(t, card, disabledBadge ? [disabledBadge.label] : [])}
       title={t(`card.networkProduct.${card.funding}`, {
         network: t(`card.network.${card.network}`),
       })}
-      subtitle={t('card.numberAndExpiry', { last4: card.last4, expiry: card.expiry })}
+      subtitle={
+        disabledBadge
+          ? t('card.maskedNumber', { last4 })
+          : t('card.numberAndExpiry', { last4, expiry })
+      }
       leading={
         <View className="aspect-card w-[52px] overflow-hidden rounded-md">
           <CardBackground card={card} />

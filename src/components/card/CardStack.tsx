@@ -1,23 +1,27 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
-import { CardArt } from './CardArt';
+import { ScaledCardArt } from './ScaledCardArt';
 
 /** A decorative illustration of two overlapping cards. */
 export function CardStack(): ReactNode {
   const { isCompact } = useLayout();
+  const cardWidth = isCompact ? 184 : 284;
   return (
     <View
       aria-hidden
-      className={clsx('self-center', isCompact ? 'h-[184px] w-[216px]' : 'h-[290px] w-[316px]')}
+      className="my-3 self-center"
+      style={{ width: cardWidth * 1.1, height: cardWidth }}
     >
-      <View className="absolute right-0 top-[5%] w-[90%] rotate-6">
-        <CardArt card={{ kind: 'business', funding: 'debit' }} />
+      <View className="absolute right-0 top-0 rotate-6">
+        <ScaledCardArt width={cardWidth} card={{ kind: 'business', funding: 'debit' }} />
       </View>
-      <View className="absolute bottom-[5%] left-0 w-[92%] -rotate-6">
-        <CardArt card={{ kind: 'personal', funding: 'debit' }} />
+      <View className="absolute bottom-0 left-0 -rotate-6">
+        <ScaledCardArt
+          width={cardWidth}
+          card={{ kind: 'personal', funding: 'debit', network: 'visa' }}
+        />
       </View>
     </View>
   );

@@ -8,11 +8,15 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { formatSignedAmount } from '../../i18n/amountText';
 import { formatCardName } from '../../i18n/cardText';
+import { joinPhrases } from '../../i18n/joinPhrases';
 import { TONE_COLORS } from '../../styles/theme';
 import { IconTile } from '../IconTile';
 import { PressableRow } from '../Row';
 import { Text } from '../Text';
 import { STATUS_APPEARANCE } from './statusAppearance';
+
+// A longer amount leaves too little width for the merchant's name on a 320-point screen.
+const MAX_INLINE_AMOUNT_LENGTH = 12;
 
 function MerchantTile({ entry }: { entry: HistoryEntry }): ReactNode {
   const [initial] = Array.from(entry.merchantName ?? '');
@@ -45,6 +49,7 @@ export function PaymentRow({
   const amount = formatSignedAmount(t, entry);
   const status = t(`payment.status.${entry.status}`);
   const isVoid = entry.status === 'declined' || entry.status === 'reversed';
+  const isStacked = hasLargeText || amount.length > MAX_INLINE_AMOUNT_LENGTH;
   const details = [
     timeLabel,
     formatCardName(t, entry.card),
@@ -56,14 +61,19 @@ export function PaymentRow({
     <PressableRow
       label={[title, amount, status, ...details].join(', ')}
       title={title}
-      subtitle={details.join(' · ')}
+      subtitle={joinPhrases(details)}
+      isStacked={isStacked}
       leading={<MerchantTile entry={entry} />}
       detail={
-        <View className={clsx('gap-0.5', !hasLargeText && 'items-end')}>
+        <View
+          className={
+            isStacked ? 'flex-row flex-wrap items-center gap-x-2 self-stretch' : 'items-end gap-0.5'
+          }
+        >
           <Text
             variant="smallBold"
             color={isVoid ? 'foreground-muted' : 'foreground'}
-            className={clsx(isVoid && 'line-through')}
+            className={clsx('shrink', isVoid && 'line-through')}
           >
             {amount}
           </Text>

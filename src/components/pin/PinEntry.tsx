@@ -75,7 +75,7 @@ export function PinEntry({
           role={visibleError ? 'alert' : undefined}
           variant="small"
           color={visibleError ? 'danger' : 'foreground-muted'}
-          className="min-h-11 max-w-[320px] text-center"
+          className={clsx('max-w-[320px] text-center', isCompact ? 'min-h-11' : 'min-h-14 pt-1')}
         >
           {visibleError ?? hint}
         </Text>

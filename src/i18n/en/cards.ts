@@ -49,7 +49,7 @@ export const addCard = {
 
 export const walletSetup = {
   defaultWallet: {
-    title: 'Pay without opening the app',
+    title: 'Pay without opening the\u00A0app',
     body: 'Make Taplet your default wallet, so that it answers when you hold your phone to a terminal.',
     action: 'Set as default wallet',
   },

@@ -3,7 +3,7 @@ export const settings = {
   walletSection: 'Your wallet',
   helpSection: 'Help',
   devicesHint: 'Phones that hold your cards',
-  faqHint: 'Answers to common questions',
+  faqHint: 'Common questions',
   about: 'Taplet, from {{bankName}}',
   signOut: {
     action: 'Sign out',

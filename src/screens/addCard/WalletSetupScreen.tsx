@@ -9,18 +9,17 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { ScreenProps } from '../../routes/types';
 import { selectWalletSetup } from '../../store/device/selectors';
 import { requestDefaultWallet, requestNoticePermission } from '../../store/device/thunks';
+import { SetupIllustration } from './SetupIllustration';
 
 const STEPS = [
   {
     name: 'defaultWallet',
     flag: 'isDefaultWallet',
-    icon: 'cellphone-nfc',
     request: requestDefaultWallet,
   },
   {
     name: 'notices',
     flag: 'areNoticesAllowed',
-    icon: 'bell-ring-outline',
     request: requestNoticePermission,
   },
 ] as const;
@@ -69,7 +68,7 @@ export function WalletSetupScreen({ navigation }: ScreenProps<'WalletSetup'>): R
       }
     >
       <StatusMessage
-        illustration={<StatusIcon icon={step.icon} tone="warning" />}
+        illustration={<SetupIllustration step={step.name} />}
         title={t(`walletSetup.${step.name}.title`)}
         body={t(`walletSetup.${step.name}.body`)}
       />

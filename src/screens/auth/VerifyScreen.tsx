@@ -6,12 +6,13 @@ import { PinPrompt } from '../../components/pin/PinPrompt';
 import { Screen } from '../../components/Screen';
 import { usePlatform } from '../../hooks/useAppContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import type { ScreenProps } from '../../routes/types';
+import type { ScreenProps, VerifyPurpose } from '../../routes/types';
 import { enableBiometrics } from '../../store/auth/pinThunks';
 import { confirmNextPayment } from '../../store/payment/thunks';
 import { setPaymentMode } from '../../store/preferences/thunks';
+import type { AppThunk } from '../../store/types';
 
-const THUNKS = {
+const THUNKS: Record<VerifyPurpose, () => AppThunk<Promise<void> | void>> = {
   confirmPayment: confirmNextPayment,
   enableQuickMode: () => setPaymentMode('quick'),
   enableBiometrics,

@@ -66,7 +66,7 @@ export function CardDetailScreen({ navigation, route }: ScreenProps<'CardDetail'
   return (
     <Screen header={<BackHeader title={t('cardDetail.title')} />} footer={renderFooter()}>
       <View accessible role="img" aria-label={describeCard(t, card, badges)}>
-        <CardArt card={card} badges={badges} isDimmed={card.status !== 'active'} />
+        <CardArt card={card} badges={badges} />
       </View>
       {card.status === 'suspended' && (
         <Banner icon="pause-circle-outline" message={t(`cardDetail.suspension.${suspension}`)} />

@@ -23,7 +23,7 @@ function CardPage({ card }: { card: WalletCard }): ReactNode {
         accessibilityHint={t('dashboard.openCardHint')}
         onPress={() => navigation.navigate('CardDetail', { walletCardId: card.id })}
       >
-        <CardArt card={card} badges={badges} isDimmed={card.status !== 'active'} />
+        <CardArt card={card} badges={badges} />
       </Touchable>
     </View>
   );

@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { formatCardName } from '../../i18n/cardText';
+import { joinPhrases } from '../../i18n/joinPhrases';
 import { selectKeyCount, selectPayingCard, type TapReadiness } from '../../store/payment/selectors';
 import { selectPaymentMode } from '../../store/preferences/selectors';
 import { READINESS_APPEARANCE } from './readiness';
@@ -36,7 +37,7 @@ export function ReadinessPanel({ readiness }: { readiness: TapReadiness }): Reac
       <Row
         leading={<IconTile icon={icon} tone={tone} />}
         title={t(`dashboard.readiness.${readiness}.title`, { count: keyCount })}
-        subtitle={card ? `${formatCardName(t, card)} · ${nfcStatus}` : nfcStatus}
+        subtitle={card ? joinPhrases([formatCardName(t, card), nfcStatus]) : nfcStatus}
         detail={
           <Touchable
             aria-label={t('dashboard.paymentMode', { mode })}

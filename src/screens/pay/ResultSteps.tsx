@@ -64,10 +64,10 @@ export function DeclinedStep({
     <Screen
       footer={
         <>
+          <Button label={t('common.done')} onPress={onClose} />
           {CARD_SPECIFIC_REASONS.includes(decline.reason) && (
             <CardSwitcher onSwitched={handleSwitched} />
           )}
-          <Button label={t('common.done')} onPress={onClose} />
         </>
       }
     >
