@@ -6,6 +6,8 @@ import type { WalletCard } from '../api/types';
 export const outboxEntrySchema = z.object({
   action: z.enum(['setDefault', 'suspend', 'remove']),
   walletCardId: z.string(),
+  /** The server has answered. The entry stays until a sync response includes its effect. */
+  isAcknowledged: z.boolean().optional(),
 });
 
 /** A card change that has effect on the phone at once. Each action is idempotent on the server. */
@@ -37,6 +39,17 @@ function applyEntry(cards: WalletCard[], { action, walletCardId }: OutboxEntry):
 /** Returns `cards` (oldest first) as they will be once the server has received `outbox`. */
 export function applyOutbox(cards: WalletCard[], outbox: readonly OutboxEntry[]): WalletCard[] {
   return outbox.reduce(applyEntry, cards);
+}
+
+export function acknowledgeEntry(
+  outbox: readonly OutboxEntry[],
+  entry: OutboxEntry,
+): OutboxEntry[] {
+  return outbox.map((queued) => (queued === entry ? { ...entry, isAcknowledged: true } : queued));
+}
+
+export function listUnacknowledgedEntries(outbox: readonly OutboxEntry[]): OutboxEntry[] {
+  return outbox.filter((entry) => !entry.isAcknowledged);
 }
 
 export function sendOutboxEntry(

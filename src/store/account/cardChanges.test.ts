@@ -92,6 +92,19 @@ describe('a removal', () => {
   });
 });
 
+it('does not repeat acknowledged changes after a failed sync and a restart', async () => {
+  const app = await startWithTwoCards({ isOnline: false });
+  await app.dispatch(suspendCard(VISA_ID));
+  await app.dispatch(removeCard(MASTERCARD_ID));
+  app.server.setFault('GET /sync', { status: 503 });
+  app.phone.update({ isOnline: true });
+  await flushPendingWork();
+
+  await app.restart();
+
+  expect(app.server.getRequests('PATCH /wallet-cards/{wallet_card_id}')).toHaveLength(1);
+});
+
 describe('a suspension', () => {
   it('declines a tap while offline, although another card could pay', async () => {
     const app = await startWithTwoCards({ isOnline: false });

@@ -1,6 +1,10 @@
 import { getApiFailure, isTransientFailure } from '../../core/api/errors';
 import type { SyncResponse } from '../../core/api/types';
-import { sendOutboxEntry } from '../../core/sync/outbox';
+import {
+  acknowledgeEntry,
+  listUnacknowledgedEntries,
+  sendOutboxEntry,
+} from '../../core/sync/outbox';
 import { selectWalletCards } from '../account/selectors';
 import { selectAreBiometricsEnabled, selectIsWalletLocked } from '../auth/selectors';
 import { showPaymentNotice } from '../payment/notices';
@@ -35,24 +39,27 @@ function sendKeyRevocations(): AppThunk<Promise<void>> {
   };
 }
 
-/** Resolves to the number of entries sent. Entries that are queued meanwhile follow them. */
-function sendOutbox(): AppThunk<Promise<number>> {
-  return async (_dispatch, getState, { api }) => {
-    const { outbox } = getState().account;
-    for (const entry of outbox) {
+/** One entry is idempotent but a sequence is not, so each answer is stored before the next request. */
+function sendOutbox(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { account, api }) => {
+    for (const entry of listUnacknowledgedEntries(getState().account.outbox)) {
       await sendOutboxEntry(api, entry).catch(ignorePermanentRefusal);
+      await account.update(({ synced, outbox }) => ({
+        synced,
+        outbox: acknowledgeEntry(outbox, entry),
+      }));
     }
-    return outbox.length;
   };
 }
 
-function applySyncResponse(
-  { sessionToken, transactions, ...synced }: SyncResponse,
-  sentEntryCount: number,
-): AppThunk<Promise<void>> {
+function applySyncResponse({
+  sessionToken,
+  transactions,
+  ...synced
+}: SyncResponse): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account, credentials, engine }) => {
     // One write replaces the sent entries with their effect, so a removed card never reappears.
-    await account.update(({ outbox }) => ({ synced, outbox: outbox.slice(sentEntryCount) }));
+    await account.update(({ outbox }) => ({ synced, outbox: listUnacknowledgedEntries(outbox) }));
 
     const changedEntries = await engine.applyBankResults(transactions);
     dispatch(refreshPaymentSnapshot());
@@ -105,9 +112,9 @@ export function runSync(): AppThunk<Promise<SyncResult>> {
     try {
       await dispatch(sendLock());
       await dispatch(sendKeyRevocations());
-      const sentEntryCount = await dispatch(sendOutbox());
+      await dispatch(sendOutbox());
       const response = await api.getSyncState();
-      await dispatch(applySyncResponse(response, sentEntryCount));
+      await dispatch(applySyncResponse(response));
       await dispatch(refillKeys());
       await dispatch(sendDeviceSettings(response.device));
       return 'synced';
