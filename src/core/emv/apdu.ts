@@ -1,4 +1,4 @@
-import { encodeBytes, readByte, sliceBytes, type Hex } from './hex';
+import { encodeBytes, type Hex } from './hex';
 
 export const STATUS = {
   success: '9000',
@@ -32,39 +32,37 @@ const INSTRUCTIONS = new Map<number, { name: Command['name']; classByte: number 
 
 const HEADER_LENGTH = 4;
 const DATA_OFFSET = HEADER_LENGTH + 1;
-const MAX_COMMAND_LENGTH = 261;
 
 /** Returns null if Lc disagrees with the length of the command. Le is optional. */
-function readCommandData(apdu: Hex, apduLength: number): Hex | null {
-  if (apduLength <= DATA_OFFSET) {
+function readCommandData(bytes: Uint8Array): Hex | null {
+  const dataLength = bytes[HEADER_LENGTH];
+  if (dataLength === undefined || bytes.length === DATA_OFFSET) {
     return '';
   }
-  const dataLength = readByte(apdu, HEADER_LENGTH);
-  const trailerLength = apduLength - DATA_OFFSET - dataLength;
-  const isValid = dataLength > 0 && (trailerLength === 0 || trailerLength === 1);
-  return isValid ? sliceBytes(apdu, DATA_OFFSET, dataLength) : null;
+  const dataEnd = DATA_OFFSET + dataLength;
+  const isValid = dataLength > 0 && (bytes.length === dataEnd || bytes.length === dataEnd + 1);
+  return isValid ? encodeBytes(bytes.subarray(DATA_OFFSET, dataEnd)) : null;
 }
 
 /** Parses a short ISO 7816-4 command. */
 export function parseCommand(bytes: Uint8Array): Command | { errorStatus: Hex } {
-  if (bytes.length < HEADER_LENGTH || bytes.length > MAX_COMMAND_LENGTH) {
+  if (bytes.length < HEADER_LENGTH) {
     return { errorStatus: STATUS.wrongLength };
   }
-  const apdu = encodeBytes(bytes);
-  const classByte = readByte(apdu, 0);
+  const [classByte, instructionByte = 0, p1 = 0, p2 = 0] = bytes;
   if (classByte !== INTERINDUSTRY_CLASS && classByte !== PROPRIETARY_CLASS) {
     return { errorStatus: STATUS.unknownClass };
   }
-  const instruction = INSTRUCTIONS.get(readByte(apdu, 1));
+  const instruction = INSTRUCTIONS.get(instructionByte);
   if (!instruction) {
     return { errorStatus: STATUS.unknownInstruction };
   }
   if (instruction.classByte !== classByte) {
     return { errorStatus: STATUS.unknownClass };
   }
-  const data = readCommandData(apdu, bytes.length);
+  const data = readCommandData(bytes);
   if (data === null) {
     return { errorStatus: STATUS.wrongLength };
   }
-  return { name: instruction.name, p1: readByte(apdu, 2), p2: readByte(apdu, 3), data };
+  return { name: instruction.name, p1, p2, data };
 }

@@ -1,23 +1,29 @@
-import { encodeInteger, sliceBytes, type Hex } from './hex';
+import { countBytes, encodeInteger, sliceBytes, type Hex } from './hex';
 
 /** The values that the card asks for. The terminal sends them concatenated, without tags. */
 export type DataObjectList = readonly { tag: Hex; length: number }[];
+
+export type DolValues = ReadonlyMap<Hex, Hex>;
 
 export function encodeDol(dol: DataObjectList): Hex {
   return dol.map(({ tag, length }) => tag + encodeInteger(length, 1)).join('');
 }
 
-export function getDolDataLength(dol: DataObjectList): number {
-  return dol.reduce((sum, { length }) => sum + length, 0);
+/** Returns the values by tag, or null if `dolData` does not have the length that `dol` states. */
+export function splitDolData(dol: DataObjectList, dolData: Hex): DolValues | null {
+  const values = new Map<Hex, Hex>();
+  let offset = 0;
+  for (const { tag, length } of dol) {
+    values.set(tag, sliceBytes(dolData, offset, length));
+    offset += length;
+  }
+  return offset === countBytes(dolData) ? values : null;
 }
 
-export function readDolValue(dol: DataObjectList, dolData: Hex, tag: Hex): Hex {
-  let offset = 0;
-  for (const entry of dol) {
-    if (entry.tag === tag) {
-      return sliceBytes(dolData, offset, entry.length);
-    }
-    offset += entry.length;
+export function getDolValue(values: DolValues, tag: Hex): Hex {
+  const value = values.get(tag);
+  if (value === undefined) {
+    throw new Error(`Tag ${tag} is not in the data object list`);
   }
-  throw new Error(`Tag ${tag} is not in the data object list`);
+  return value;
 }

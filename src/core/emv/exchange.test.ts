@@ -23,6 +23,8 @@ describe.each([
   ['a command of 64 KiB', IDLE, `00A40400FF${'00'.repeat(65531)}`, '6700'],
   ['short PDOL data', VISA, '80A8000002830000', '6700'],
   ['a wrong length in the command template', VISA, visaEur.replace('8335', '8334'), '6700'],
+  ['PDOL data that was not requested', MASTERCARD_SELECTED, visaEur, '6700'],
+  ['no command template', VISA, '80A8000000', '6700'],
   ['short CDOL data', MASTERCARD, '80AE80000600000000120000', '6700'],
   ['READ RECORD with data', MASTERCARD, '00B2011401FF', '6700'],
   ['SELECT with a wrong P1', IDLE, selectPpse.replace('00A404', '00A400'), '6A86'],

@@ -1,8 +1,8 @@
+import { hexToBytes } from '@noble/ciphers/utils.js';
+
 import { parseCommand, STATUS, type Command } from './apdu';
-import { getDolDataLength } from './dol';
 import { countBytes, encodeInteger, readByte, sliceBytes, type Hex } from './hex';
-import { MASTERCARD_APPLICATION } from './mastercard';
-import { encodeApplicationFci, encodePpseFci, PPSE_NAME } from './selection';
+import { PPSE_NAME, SELECTIONS } from './selection';
 import { TAG } from './tags';
 import { encodeTlv } from './tlv';
 import { parseTransaction } from './transaction';
@@ -10,25 +10,23 @@ import type {
   ApplicationRecord,
   CardApplication,
   CardDecision,
-  CardNetwork,
   EmulatedCard,
   TerminalTransaction,
 } from './types';
-import { VISA_APPLICATION } from './visa';
 
 export type ExchangeStep =
-  | { kind: 'response'; response: Hex }
+  | { kind: 'response'; response: Uint8Array }
   | {
       kind: 'cryptogramRequest';
       transaction: TerminalTransaction;
-      buildResponse: (decision: CardDecision) => Hex;
+      buildResponse: (decision: CardDecision) => Uint8Array;
     };
 
 /** The card's side of the protocol. It holds no key and decides no payment. */
 export interface CardExchange {
   handleCommand(bytes: Uint8Array, card: EmulatedCard): ExchangeStep;
   /** Answers for a phone with no card to offer. `isTapStart` marks the selection of the PPSE. */
-  refuseCommand(bytes: Uint8Array): { response: Hex; isTapStart: boolean };
+  refuseCommand(bytes: Uint8Array): { response: Uint8Array; isTapStart: boolean };
   reset: () => void;
 }
 
@@ -38,11 +36,6 @@ interface Session {
   application: CardApplication;
   phase: 'selected' | 'initiated' | 'recordRead' | 'completed';
 }
-
-const APPLICATIONS: Record<CardNetwork, CardApplication> = {
-  visa: VISA_APPLICATION,
-  mastercard: MASTERCARD_APPLICATION,
-};
 
 const SELECT_BY_NAME = 0x04;
 const COMMAND_TEMPLATE_HEADER_LENGTH = 2;
@@ -54,7 +47,7 @@ const CRYPTOGRAM_TYPE_AAC = 0x00;
 const CRYPTOGRAM_TYPE_RESERVED = 0xc0;
 
 function respondWith(response: Hex): ExchangeStep {
-  return { kind: 'response', response };
+  return { kind: 'response', response: hexToBytes(response) };
 }
 
 /** Announces one record, which takes no part in offline data authentication. */
@@ -73,7 +66,8 @@ function requestCryptogram(session: Session, dolData: Hex, isAacRequested: boole
   return {
     kind: 'cryptogramRequest',
     transaction,
-    buildResponse: (decision) => application.buildCryptogramResponse(card, transaction, decision),
+    buildResponse: (decision) =>
+      hexToBytes(application.buildCryptogramResponse(card, transaction, decision)),
   };
 }
 
@@ -85,20 +79,20 @@ function handleGetProcessingOptions(command: Command, session: Session | null): 
   if (session?.phase !== 'selected') {
     return respondWith(STATUS.conditionsNotSatisfied);
   }
-  const { pdol, record } = session.application;
-  const pdolDataLength = getDolDataLength(pdol);
-  if (
-    countBytes(data) !== COMMAND_TEMPLATE_HEADER_LENGTH + pdolDataLength ||
-    readByte(data, 1) !== pdolDataLength
-  ) {
+  const pdolDataLength = countBytes(data) - COMMAND_TEMPLATE_HEADER_LENGTH;
+  if (readByte(data, 1) !== pdolDataLength) {
     return respondWith(STATUS.wrongLength);
   }
   if (!data.startsWith(TAG.commandTemplate)) {
     return respondWith(STATUS.wrongData);
   }
+  const { record } = session.application;
   if (!record) {
     const pdolData = sliceBytes(data, COMMAND_TEMPLATE_HEADER_LENGTH, pdolDataLength);
     return requestCryptogram(session, pdolData, false);
+  }
+  if (pdolDataLength > 0) {
+    return respondWith(STATUS.wrongLength);
   }
   session.phase = 'initiated';
   const aipObject = encodeTlv(TAG.aip, session.card.token.aip);
@@ -148,14 +142,14 @@ export function createCardExchange(): CardExchange {
     if (data === '') {
       return respondWith(STATUS.wrongLength);
     }
-    const application = APPLICATIONS[card.network];
+    const { application, ppseResponse, applicationResponse } = SELECTIONS[card.network];
     if (data === PPSE_NAME) {
       session = null;
-      return respondWith(encodePpseFci(application) + STATUS.success);
+      return { kind: 'response', response: ppseResponse };
     }
     if (data === application.aid) {
       session = { card, application, phase: 'selected' };
-      return respondWith(encodeApplicationFci(application) + STATUS.success);
+      return { kind: 'response', response: applicationResponse };
     }
     return respondWith(STATUS.fileNotFound);
   }
@@ -185,11 +179,11 @@ export function createCardExchange(): CardExchange {
       session = null;
       const command = parseCommand(bytes);
       if ('errorStatus' in command) {
-        return { response: command.errorStatus, isTapStart: false };
+        return { response: hexToBytes(command.errorStatus), isTapStart: false };
       }
       return command.name === 'select'
-        ? { response: STATUS.fileNotFound, isTapStart: command.data === PPSE_NAME }
-        : { response: STATUS.conditionsNotSatisfied, isTapStart: false };
+        ? { response: hexToBytes(STATUS.fileNotFound), isTapStart: command.data === PPSE_NAME }
+        : { response: hexToBytes(STATUS.conditionsNotSatisfied), isTapStart: false };
     },
     reset() {
       session = null;

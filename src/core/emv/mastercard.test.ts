@@ -16,8 +16,8 @@ async function getLastResponseValues(commands, context = {}) {
 }
 
 function readTerminalProfile({ terminalType = '22', cvmResults = '000000' }) {
-  const cdolData = '00'.repeat(29) + terminalType + cvmResults + '00'.repeat(22);
-  return MASTERCARD_APPLICATION.readTerminalProfile(cdolData);
+  const values = new Map(Object.entries({ '9F35': terminalType, '9F34': cvmResults }));
+  return MASTERCARD_APPLICATION.readTerminalProfile(values);
 }
 
 it('lists only the Mastercard application in the PPSE', async () => {

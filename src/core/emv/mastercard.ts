@@ -1,6 +1,6 @@
 import { STATUS } from './apdu';
 import { CRYPTOGRAM_DOL, encodeCryptogramObjects } from './cryptogram';
-import { encodeDol, readDolValue, type DataObjectList } from './dol';
+import { encodeDol, getDolValue, type DataObjectList } from './dol';
 import { readByte, type Hex } from './hex';
 import { TAG } from './tags';
 import { encodeTlv } from './tlv';
@@ -83,10 +83,10 @@ export const MASTERCARD_APPLICATION: CardApplication = {
       ),
   },
 
-  readTerminalProfile(dolData) {
-    const terminalType = readDolValue(CDOL, dolData, TAG.terminalType);
+  readTerminalProfile(values) {
+    const terminalType = getDolValue(values, TAG.terminalType);
     return {
-      verification: readVerification(readDolValue(CDOL, dolData, TAG.cvmResults)),
+      verification: readVerification(getDolValue(values, TAG.cvmResults)),
       isOfflineOnly: OFFLINE_ONLY_TERMINAL_TYPES.includes(terminalType),
     };
   },

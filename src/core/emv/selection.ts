@@ -1,8 +1,19 @@
+import { hexToBytes } from '@noble/ciphers/utils.js';
+
+import { STATUS } from './apdu';
 import { encodeDol } from './dol';
 import { encodeLatin1, type Hex } from './hex';
+import { MASTERCARD_APPLICATION } from './mastercard';
 import { TAG } from './tags';
 import { encodeTlv } from './tlv';
-import type { CardApplication } from './types';
+import type { CardApplication, CardNetwork } from './types';
+import { VISA_APPLICATION } from './visa';
+
+interface Selection {
+  application: CardApplication;
+  ppseResponse: Uint8Array;
+  applicationResponse: Uint8Array;
+}
 
 export const PPSE_NAME = encodeLatin1('2PAY.SYS.DDF01');
 
@@ -21,7 +32,7 @@ function encodeLabelAndPriority({ label }: CardApplication): Hex {
 }
 
 /** Lists one application, so that the terminal cannot choose another card. */
-export function encodePpseFci(application: CardApplication): Hex {
+function encodePpseFci(application: CardApplication): Hex {
   const directoryEntry = encodeTlv(
     TAG.directoryEntry,
     encodeTlv(TAG.aid, application.aid),
@@ -31,8 +42,22 @@ export function encodePpseFci(application: CardApplication): Hex {
   return encodeFci(PPSE_NAME, encodeTlv(TAG.fciDiscretionaryData, directoryEntry));
 }
 
-export function encodeApplicationFci(application: CardApplication): Hex {
+function encodeApplicationFci(application: CardApplication): Hex {
   const { aid, pdol } = application;
   const pdolObject = pdol.length > 0 ? encodeTlv(TAG.pdol, encodeDol(pdol)) : '';
   return encodeFci(aid, encodeLabelAndPriority(application), pdolObject);
 }
+
+function buildSelection(application: CardApplication): Selection {
+  return {
+    application,
+    ppseResponse: hexToBytes(encodePpseFci(application) + STATUS.success),
+    applicationResponse: hexToBytes(encodeApplicationFci(application) + STATUS.success),
+  };
+}
+
+/** The responses to SELECT depend only on the network, so they are built once. */
+export const SELECTIONS: Record<CardNetwork, Selection> = {
+  visa: buildSelection(VISA_APPLICATION),
+  mastercard: buildSelection(MASTERCARD_APPLICATION),
+};

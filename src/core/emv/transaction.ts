@@ -1,7 +1,7 @@
 import { STATUS } from './apdu';
 import { CRYPTOGRAM_DOL } from './cryptogram';
-import { getDolDataLength, readDolValue } from './dol';
-import { countBytes, decodeLatin1, type Hex } from './hex';
+import { getDolValue, splitDolData } from './dol';
+import { decodeLatin1, type Hex } from './hex';
 import { TAG } from './tags';
 import type { CardApplication, TerminalTransaction } from './types';
 
@@ -14,28 +14,28 @@ export function parseTransaction(
   dolData: Hex,
   isAacRequested: boolean,
 ): TerminalTransaction | { errorStatus: Hex } {
-  const dol = application.record?.cdol ?? application.pdol;
-  if (countBytes(dolData) !== getDolDataLength(dol)) {
+  const values = splitDolData(application.record?.cdol ?? application.pdol, dolData);
+  if (!values) {
     return { errorStatus: STATUS.wrongLength };
   }
-  const readValue = (tag: Hex): Hex => readDolValue(dol, dolData, tag);
-  const amount = readValue(TAG.amount);
-  const currencyCode = readValue(TAG.currencyCode);
-  const countryCode = readValue(TAG.terminalCountryCode);
+  const amount = getDolValue(values, TAG.amount);
+  const currencyCode = getDolValue(values, TAG.currencyCode);
+  const countryCode = getDolValue(values, TAG.terminalCountryCode);
   // `Number` alone would read the nibble E as an exponent.
   if (!BCD_PATTERN.test(amount + currencyCode + countryCode)) {
     return { errorStatus: STATUS.wrongData };
   }
-  const { verification, isOfflineOnly } = application.readTerminalProfile(dolData);
+  const { verification, isOfflineOnly } = application.readTerminalProfile(values);
   return {
-    type: readValue(TAG.transactionType) === REFUND_TRANSACTION_TYPE ? 'refund' : 'purchase',
+    type:
+      getDolValue(values, TAG.transactionType) === REFUND_TRANSACTION_TYPE ? 'refund' : 'purchase',
     amountMinor: Number(amount),
     currencyNumber: Number(currencyCode),
     countryNumber: Number(countryCode),
-    merchantName: decodeLatin1(readValue(TAG.merchantName)),
+    merchantName: decodeLatin1(getDolValue(values, TAG.merchantName)),
     verification,
     isOfflineOnly,
     isAacRequested,
-    cryptogramData: CRYPTOGRAM_DOL.map(({ tag }) => readValue(tag)).join(''),
+    cryptogramData: CRYPTOGRAM_DOL.map(({ tag }) => getDolValue(values, tag)).join(''),
   };
 }

@@ -1,4 +1,4 @@
-import type { DataObjectList } from './dol';
+import type { DataObjectList, DolValues } from './dol';
 import type { Hex } from './hex';
 
 export type CardNetwork = 'visa' | 'mastercard';
@@ -54,7 +54,7 @@ export interface CardApplication {
   pdol: DataObjectList;
   /** Null if the application returns its cryptogram from GET PROCESSING OPTIONS. */
   record: ApplicationRecord | null;
-  readTerminalProfile(dolData: Hex): TerminalProfile;
+  readTerminalProfile(values: DolValues): TerminalProfile;
   buildCryptogramResponse(
     card: EmulatedCard,
     transaction: TerminalTransaction,

@@ -75,5 +75,5 @@ it.each([
   { ttq: '27C04000', verification: 'required', isOfflineOnly: false },
   { ttq: '28004000', verification: 'notRequired', isOfflineOnly: true },
 ])('reads TTQ $ttq', ({ ttq, ...profile }) => {
-  expect(VISA_APPLICATION.readTerminalProfile(ttq + '00'.repeat(49))).toEqual(profile);
+  expect(VISA_APPLICATION.readTerminalProfile(new Map([['9F66', ttq]]))).toEqual(profile);
 });

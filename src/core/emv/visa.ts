@@ -1,6 +1,6 @@
 import { STATUS } from './apdu';
 import { CRYPTOGRAM_DOL, encodeCryptogramObjects } from './cryptogram';
-import { readDolValue, type DataObjectList } from './dol';
+import { getDolValue, type DataObjectList } from './dol';
 import { readByte, type Hex } from './hex';
 import { TAG } from './tags';
 import { encodeTlv } from './tlv';
@@ -34,8 +34,8 @@ export const VISA_APPLICATION: CardApplication = {
   pdol: PDOL,
   record: null,
 
-  readTerminalProfile(dolData) {
-    const ttq = readDolValue(PDOL, dolData, TAG.ttq);
+  readTerminalProfile(values) {
+    const ttq = getDolValue(values, TAG.ttq);
     return {
       verification: readVerification(ttq),
       isOfflineOnly: (readByte(ttq, 0) & TTQ_OFFLINE_ONLY_MASK) !== 0,

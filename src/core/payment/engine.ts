@@ -1,5 +1,3 @@
-import { hexToBytes } from '@noble/ciphers/utils.js';
-
 import type { PlatformAdapters } from '../../platform/types';
 import { createCardExchange } from '../emv/exchange';
 import { createAppAuthState } from './appAuth';
@@ -35,10 +33,7 @@ export function createPaymentEngine(platform: EnginePlatform): PaymentEngine {
     const decline: TapDecline = context
       ? { reason: context.blockReason ?? 'noKeys', payment: null, card: context.card }
       : { reason: 'noCard', payment: null, card: null };
-    return {
-      response: hexToBytes(response),
-      outcome: isTapStart ? { kind: 'declined', decline } : null,
-    };
+    return { response, outcome: isTapStart ? { kind: 'declined', decline } : null };
   }
 
   return {
@@ -66,10 +61,10 @@ export function createPaymentEngine(platform: EnginePlatform): PaymentEngine {
       const { id, network } = context.card;
       const step = exchange.handleCommand(command, { id, network, token });
       if (step.kind === 'response') {
-        return { response: hexToBytes(step.response), outcome: null };
+        return { response: step.response, outcome: null };
       }
       const { decision, outcome } = await authorizeTap(step.transaction, context);
-      return { response: hexToBytes(step.buildResponse(decision)), outcome };
+      return { response: step.buildResponse(decision), outcome };
     },
     endTap: exchange.reset,
 
