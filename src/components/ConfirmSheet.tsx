@@ -45,7 +45,7 @@ export function ConfirmSheet({
   return (
     <Sheet label={title} isVisible={isVisible} onClose={onClose}>
       <View className="gap-3 px-4">
-        <View className="items-center gap-2 pb-2">
+        <View className="items-center gap-2 px-3 pb-2">
           <IconTile icon={icon} tone="danger" size="medium" />
           <Text role="heading" variant="heading" className="pt-2 text-center">
             {title}

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
 import { useContext, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +43,7 @@ export function Screen({ children, header, footer, onRefresh }: ScreenProps): Re
     <ScreenFrame>
       {header}
       <ScrollView
-        contentContainerClassName="grow gap-3 px-4 pb-4 pt-1"
+        contentContainerClassName={clsx('grow gap-3 px-4 pb-4', header ? 'pt-1' : 'pt-4')}
         tabIndex={0}
         alwaysBounceVertical={onRefresh !== undefined}
         refreshControl={

@@ -3,14 +3,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useLayout } from '../hooks/useLayout';
 import { PressableRow, type PressableRowProps } from './Row';
 
 const THUMB_OFFSET = 20;
 
 export function SwitchRow({
   isChecked,
+  leading,
   ...props
 }: Omit<PressableRowProps, 'role' | 'trailing'>): ReactNode {
+  const { hasLargeText } = useLayout();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isChecked ? THUMB_OFFSET : 0, { duration: 160 }) }],
   }));
@@ -31,5 +34,13 @@ export function SwitchRow({
       </Animated.View>
     </View>
   );
-  return <PressableRow role="switch" isChecked={isChecked} trailing={indicator} {...props} />;
+  return (
+    <PressableRow
+      role="switch"
+      isChecked={isChecked}
+      leading={!hasLargeText && leading}
+      trailing={indicator}
+      {...props}
+    />
+  );
 }

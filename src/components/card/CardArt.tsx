@@ -27,8 +27,11 @@ export function CardArt({ card, badges = [] }: CardArtProps): ReactNode {
   return (
     <View className="aspect-card w-full overflow-hidden rounded-panel">
       <CardBackground card={card} />
+      <View className="absolute inset-0 justify-center px-5">
+        <ContactlessMark size={28} color={color} />
+      </View>
       <View className="absolute inset-0 justify-between px-5 py-4">
-        <View className="h-7 flex-row items-start gap-2">
+        <View className="flex-row items-start gap-2">
           <Text
             variant="bodyBold"
             color={color}
@@ -54,7 +57,6 @@ export function CardArt({ card, badges = [] }: CardArtProps): ReactNode {
             ))}
           </View>
         </View>
-        <ContactlessMark size={28} color={color} />
         <View className="h-8 flex-row items-center justify-between">
           <Text
             variant="heading"

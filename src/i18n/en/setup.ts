@@ -23,7 +23,7 @@ export const deviceCheck = {
   },
   compromised: {
     title: 'This phone isn’t safe for payments',
-    body: 'Its system appears to be rooted or modified, so Taplet can’t protect your cards on it.',
+    body: 'It appears to be rooted or modified, so Taplet can’t protect your cards.',
     failed: 'Phone is modified',
     passed: 'Phone is not modified',
   },
