@@ -78,7 +78,7 @@ test('the customer gets an e-mail when a card is added', async ({ preview, reque
 
   await preview.setUpWallet(customer);
 
-  const mailUrl = `${process.env.INBOX_URL}/email?headers.to=${customer.id}@example.com`;
+  const mailUrl = `${process.env.INBOX_URL}/email?to.address=${customer.id}@example.com`;
   await expect
     .poll(async () => (await request.get(mailUrl)).json())
     .toContainEqual(expect.objectContaining({ text: expect.stringContaining(VISA.last4) }));

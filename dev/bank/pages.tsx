@@ -32,6 +32,7 @@ function renderPage(title: string, content: ReactNode): string {
         <title>{`${title} · ${BANK_NAME}`}</title>
         <style>{declareColors(colors.light)}</style>
         <style media="(prefers-color-scheme: dark)">{declareColors(colors.dark)}</style>
+        <link rel="icon" href="data:," />
         <link rel="stylesheet" href="/bank.css" />
       </head>
       <body>

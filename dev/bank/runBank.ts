@@ -51,6 +51,7 @@ async function runBank(): Promise<void> {
     })
     .use('/back-office', createBackOfficeRouter(taplet, ledger))
     .use(createSignInRouter(ledger, BANK_URL, REDIRECT_URIS))
+    .use(sendErrorMessage)
     .listen(Number(new URL(BANK_URL).port), '127.0.0.1');
 }
 

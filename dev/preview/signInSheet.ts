@@ -18,6 +18,7 @@ export function createSignInSheet(sheet: HTMLDialogElement): SignInBrowser {
     sheet.returnValue = '';
     sheet.append(frame);
     sheet.show();
+    frame.focus();
 
     return new Promise((resolve) => {
       sheet.onclose = () => {

@@ -56,6 +56,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       input: ['index.html', 'app.html'].map((name) => path.join(import.meta.dirname, name)),
       moduleTypes: MODULE_TYPES,
+      checks: { moduleLevelDirective: false, pluginTimings: false },
     },
   },
   server: {

@@ -36,6 +36,7 @@ export function buildEnvironment({
     REDIS_URL,
     REDIS_KEY_PREFIX: redisKeyPrefix,
     TERMS_DIRECTORY: path.join(dataDirectory, 'terms'),
+    MAILDEV_MAIL_DIRECTORY: path.join(dataDirectory, 'mail'),
     LOG_LEVEL: process.env.LOG_LEVEL || 'WARNING',
 
     SESSION_SECRET: 'development-session-secret-0123456789',

@@ -1,6 +1,11 @@
+import { PassThrough } from 'node:stream';
+
 import { concurrently } from 'concurrently';
 
 import { isPortInUse, waitForPort } from './portChecks';
+
+// PostgreSQL holds all pending work, so no service needs a graceful shutdown.
+const KILL_SIGNAL = 'SIGKILL';
 
 export interface Service {
   name: string;
@@ -34,13 +39,16 @@ export async function startProcessGroup(
   env: NodeJS.ProcessEnv,
 ): Promise<ProcessGroup> {
   await assertPortsAreFree(services);
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
   const { commands, result } = concurrently(
     services.map((service) => ({ ...service, env })),
     {
       killOthersOn: ['failure', 'success'],
-      killTimeout: 10_000,
+      killSignal: KILL_SIGNAL,
       prefixColors: ['auto'],
       padPrefix: true,
+      outputStream,
     },
   );
   const exited = result.then(
@@ -50,8 +58,14 @@ export async function startProcessGroup(
   const startup = new AbortController();
   void exited.then(() => startup.abort(new Error('A service exited before all were ready.')));
 
+  // An exit that was asked for needs no report.
+  const discardOutput = (): void => void outputStream.unpipe().resume();
+  process.once('SIGINT', discardOutput);
+
   async function stop(): Promise<void> {
-    commands.forEach((command) => command.kill());
+    process.off('SIGINT', discardOutput);
+    discardOutput();
+    commands.forEach((command) => command.kill(KILL_SIGNAL));
     await exited;
   }
 

@@ -49,9 +49,11 @@ export const DEV_FRONT_END: Service[] = [
 /** A production build loads faster than the development server, and ignores later edits. */
 export function defineBuiltPreview(port: number, outputDirectory: string): Service {
   const options = `dev/preview --outDir "${outputDirectory}"`;
+  // Unless it is silent, the proxy logs an error for each page that closes with an open WebSocket.
+  const serveCommand = `vite preview ${options} --port ${port} --logLevel silent`;
   return {
     name: 'preview',
-    command: `vite build ${options} --emptyOutDir && vite preview ${options} --port ${port}`,
+    command: `vite build ${options} --emptyOutDir && ${serveCommand}`,
     cwd: PROJECT_DIRECTORY,
     ports: [port],
   };

@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { rmSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { SUPPORT_AGENT } from '../bank/settings';
 import { buildEnvironment, DEV_DATABASE_URL, type StackSettings } from './environment';
 import { findFreePort } from './portChecks';
-import { DEV_PORTS, getLocalUrl, type StackPorts } from './ports';
+import { DEV_PORTS, getLocalUrl } from './ports';
 import { startProcessGroup, type ProcessGroup, type Service } from './processGroup';
 import { PROJECT_DIRECTORY, runServerCommand } from './serverCommands';
 import { defineBackEnd, defineBuiltPreview, DEV_FRONT_END } from './services';
@@ -39,10 +39,11 @@ function prepareDatabase(environment: NodeJS.ProcessEnv): void {
 }
 
 async function startStack(
-  ports: StackPorts,
+  { ports, dataDirectory }: StackSettings,
   environment: NodeJS.ProcessEnv,
   frontEnd: Service[],
 ): Promise<Stack> {
+  mkdirSync(dataDirectory, { recursive: true });
   prepareDatabase(environment);
   const services = [...defineBackEnd(ports), ...frontEnd];
   return {
@@ -57,14 +58,15 @@ async function startStack(
 
 /** Starts the services on fixed ports, with data that outlasts them. */
 export async function startDevStack(): Promise<Stack> {
-  const environment = buildEnvironment({
+  const settings = {
     ports: DEV_PORTS,
     databaseUrl: DEV_DATABASE_URL,
     redisKeyPrefix: 'taplet_dev',
     dataDirectory: path.join(PROJECT_DIRECTORY, '.dev-data'),
-  });
+  };
+  const environment = buildEnvironment(settings);
   runDatastoreCommand('create', environment);
-  return startStack(DEV_PORTS, environment, DEV_FRONT_END);
+  return startStack(settings, environment, DEV_FRONT_END);
 }
 
 async function generateTestSettings(): Promise<StackSettings> {
@@ -110,5 +112,5 @@ export async function startTestStack({
   });
 
   const preview = defineBuiltPreview(ports.preview, path.join(dataDirectory, 'preview'));
-  return startStack(ports, environment, hasPreview ? [preview] : []);
+  return startStack(settings, environment, hasPreview ? [preview] : []);
 }

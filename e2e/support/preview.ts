@@ -1,8 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import type { ConsoleMessage, Locator, Page } from '@playwright/test';
 
 import type { Customer } from '../../dev/bank/customers';
 import { ControlPanel } from './controlPanel';
 import { WalletApp, type PinOptions } from './walletApp';
+
+function isAppError(message: ConsoleMessage): boolean {
+  // The browser's own log of a failed request has no arguments.
+  const isFromScript = message.args().length > 0;
+  // react-native-modal listens to Android's back button, which react-native-web logs as an error.
+  const isAboutBackButton = message.text().startsWith('BackHandler is not supported on web');
+  return message.type() === 'error' && isFromScript && !isAboutBackButton;
+}
 
 /** The preview page: the app, the phone's own screens over it, and the panel beside it. */
 export class Preview {
@@ -10,7 +18,7 @@ export class Preview {
   readonly panel: ControlPanel;
   /** The notices on the lock screen or home screen, newest first. */
   readonly notices: Locator;
-  /** Uncaught errors, and console errors other than the browser's log of failed requests. */
+  /** The app's uncaught errors and console errors. */
   readonly errors: string[] = [];
 
   private constructor(readonly page: Page) {
@@ -19,7 +27,7 @@ export class Preview {
     this.notices = page.getByRole('list', { name: 'Notices' }).getByRole('listitem');
     page.on('pageerror', (error) => this.errors.push(error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && message.args().length > 0) {
+      if (isAppError(message)) {
         this.errors.push(message.text());
       }
     });

@@ -40,6 +40,7 @@
 #panel output:not(:empty) {
   display: block;
   padding-top: 10px;
+  overflow-wrap: anywhere;
   text-align: center;
 }
 
