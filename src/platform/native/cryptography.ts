@@ -1,11 +1,10 @@
-// Metro evaluates a default import at once. A named one would load the library during a tap.
-import QuickCrypto from 'react-native-quick-crypto';
+import { randomBytes, randomInt, scrypt } from 'react-native-quick-crypto';
 
 import type { KeyDerivation, RandomSource } from '../types';
 
 export const random: RandomSource = {
-  getBytes: (length) => Uint8Array.from(QuickCrypto.randomBytes(length)),
-  getInteger: (exclusiveMax) => QuickCrypto.randomInt(exclusiveMax),
+  getBytes: (length) => Uint8Array.from(randomBytes(length)),
+  getInteger: (exclusiveMax) => randomInt(exclusiveMax),
 };
 
 export const keyDerivation: KeyDerivation = {
@@ -13,7 +12,7 @@ export const keyDerivation: KeyDerivation = {
     // scrypt needs slightly more than 128 * cost * blockSize bytes, and the default limit is 32 MiB.
     const maxmem = 2 * 128 * parameters.cost * parameters.blockSize;
     return new Promise((resolve, reject) => {
-      QuickCrypto.scrypt(password, salt, keyLength, { ...parameters, maxmem }, (error, key) => {
+      scrypt(password, salt, keyLength, { ...parameters, maxmem }, (error, key) => {
         if (key) {
           resolve(Uint8Array.from(key));
         } else {
