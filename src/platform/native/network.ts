@@ -7,7 +7,11 @@ export function createNetwork(): Network {
   configure({ reachabilityShouldRun: () => false });
 
   return {
-    fetch: (request) => fetch(request),
+    fetch(request) {
+      // Android's HTTP cache would write a response, such as a renewed session token, to disk.
+      request.headers.set('Cache-Control', 'no-store');
+      return fetch(request);
+    },
     createSocket: (url) => new WebSocket(url),
     subscribe(listener) {
       let wasOnline: boolean | undefined;
