@@ -7,8 +7,8 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-// Clears the tab bar or a screen's primary button.
-const BOTTOM_OFFSET = 80;
+// Clears two footer buttons, or one above the tab bar.
+const BOTTOM_OFFSET = 144;
 
 function ToastMessage({ message, isError }: { message: string; isError: boolean }): ReactNode {
   useAnnouncement(message);

@@ -12,7 +12,7 @@ import { usePlatform } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { formatDateTime } from '../../i18n/dateText';
-import { selectHistory } from '../../store/payment/selectors';
+import { selectHistory, selectTapReadiness } from '../../store/payment/selectors';
 
 const MAX_ENTRY_COUNT = 3;
 
@@ -21,6 +21,7 @@ export function RecentPayments(): ReactNode {
   const navigation = useAppNavigation();
   const { clock, os } = usePlatform();
   const entries = useAppSelector(selectHistory).slice(0, MAX_ENTRY_COUNT);
+  const isReady = useAppSelector(selectTapReadiness) === 'ready';
 
   return (
     <View className="-mt-2">
@@ -47,7 +48,7 @@ export function RecentPayments(): ReactNode {
           <Row
             leading={<IconTile icon="contactless-payment" />}
             title={t('dashboard.noPayments')}
-            subtitle={t(`pay.instructions.${os}`)}
+            subtitle={isReady ? t(`pay.instructions.${os}`) : undefined}
           />
         )}
       </Panel>

@@ -35,7 +35,7 @@ export function TapAgainStep({ request, onClose }: AuthRequestStepProps): ReactN
     >
       {card && <FeaturedCard card={card} />}
       <PulsingRings />
-      <View>
+      <View className="pb-2">
         <Text role="heading" variant="title" className="pb-1 text-center">
           {title}
         </Text>
