@@ -157,7 +157,7 @@ export interface PaymentEngine {
   load(): Promise<void>;
   getSnapshot(): PaymentSnapshot;
 
-  /** Never rejects. `context` is null if the wallet has no card. */
+  /** Answers any input, also if the storage fails. `context` is null if the wallet has no card. */
   processApdu(command: Uint8Array, context: PaymentContext | null): Promise<ApduResult>;
   /** Discards the state of the exchange with the terminal. */
   endTap(): void;
@@ -171,7 +171,7 @@ export interface PaymentEngine {
   getRefillRequests(walletCardIds: readonly string[]): RefillRequest[];
   /** Ignores `cards` while refills wait, so that a late response cannot undo a wipe. */
   storeKeys(cards: readonly CardKeys[]): Promise<void>;
-  /** Deletes used and expired keys from the keychain, and all data of cards not listed. */
+  /** Deletes from the keychain the used and expired keys, and all data of cards not listed. */
   pruneKeys(walletCardIds: readonly string[]): Promise<void>;
   /** Deletes all keys and queues their revocation. Refills then wait for `recordAppAuth`. */
   wipeKeys(): Promise<void>;
