@@ -1,4 +1,5 @@
 import asyncio
+import threading
 from collections.abc import Awaitable, Callable
 from datetime import datetime
 from enum import StrEnum
@@ -47,8 +48,11 @@ def create_session(engine: AsyncEngine) -> AsyncSession:
     return AsyncSession(engine, expire_on_commit=False)
 
 
-class ServiceRunner:
-    """Calls async services from synchronous code: Celery tasks and the command line."""
+class ServiceRunner(threading.local):
+    """Calls async services from synchronous code: Celery tasks and the command line.
+
+    It is thread-local, because an engine that two event loops use at once can deadlock.
+    """
 
     def __init__(self, settings: DatabaseSettings) -> None:
         # Each call has its own event loop, which a pooled connection could not outlive.

@@ -1,8 +1,9 @@
 """The connections and clients that live as long as an API process."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+
+import anyio
 
 from taplet.database import create_engine
 from taplet.jobs.queue import create_celery
@@ -39,13 +40,12 @@ class Resources:
 @asynccontextmanager
 async def open_resources(settings: ApiSettings) -> AsyncIterator[Resources]:
     resources = Resources(settings)
-    subscriber_task = asyncio.create_task(resources.change_subscriber.receive_changes())
-    try:
+    # While connecting, redis-py can swallow asyncio's single cancellation. AnyIO repeats it.
+    async with anyio.create_task_group() as tasks:
+        tasks.start_soon(resources.change_subscriber.receive_changes)
         yield resources
-    finally:
-        subscriber_task.cancel()
-        await asyncio.wait([subscriber_task])
-        resources.celery.close()
-        await resources.redis.aclose()
-        await resources.authorization_engine.dispose()
-        await resources.engine.dispose()
+        tasks.cancel_scope.cancel()
+    resources.celery.close()
+    await resources.redis.aclose()
+    await resources.authorization_engine.dispose()
+    await resources.engine.dispose()
