@@ -30,6 +30,7 @@ export const deviceCheck = {
   noScreenLock: {
     title: 'Set a screen lock to use the wallet',
     body: 'A screen lock protects your cards if you lose your phone.',
+    iosBody: 'Open Settings, choose Face ID & Passcode and turn the passcode on.',
     failed: 'No screen lock',
     passed: 'Screen lock is set',
   },

@@ -28,7 +28,7 @@ const FAILURES: Record<DeviceFailure, { icon: IconName; settingsPage?: SettingsP
 export function DeviceCheckScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { systemUi } = usePlatform();
+  const { os, systemUi } = usePlatform();
   const failures = useAppSelector(selectDeviceFailures);
   const [failure] = failures;
   if (!failure) {
@@ -36,24 +36,30 @@ export function DeviceCheckScreen(): ReactNode {
   }
 
   const { icon, settingsPage } = FAILURES[failure];
-  const footer = settingsPage ? (
-    <Button
-      label={t(`deviceCheck.openSettings.${settingsPage}`)}
-      onPress={() => systemUi.openSettings(settingsPage)}
-    />
-  ) : (
-    <>
-      <Button label={t('deviceCheck.checkAgain')} onPress={() => dispatch(checkDevice())} />
-      <SupportButton variant="secondary" />
-    </>
-  );
+  // iOS has no link to a page of the system's settings, so the text gives the way there.
+  const body =
+    os === 'ios' && failure === 'noScreenLock'
+      ? t('deviceCheck.noScreenLock.iosBody')
+      : t(`deviceCheck.${failure}.body`);
+  const footer =
+    settingsPage && os === 'android' ? (
+      <Button
+        label={t(`deviceCheck.openSettings.${settingsPage}`)}
+        onPress={() => systemUi.openSettings(settingsPage)}
+      />
+    ) : (
+      <>
+        <Button label={t('deviceCheck.checkAgain')} onPress={() => dispatch(checkDevice())} />
+        <SupportButton variant="secondary" />
+      </>
+    );
 
   return (
     <Screen footer={footer}>
       <StatusMessage
         illustration={<StatusIcon icon={icon} tone={settingsPage ? 'warning' : 'danger'} />}
         title={t(`deviceCheck.${failure}.title`)}
-        body={t(`deviceCheck.${failure}.body`)}
+        body={body}
       >
         <DeviceChecklist failures={failures} />
       </StatusMessage>

@@ -85,6 +85,12 @@ describe('Device check', () => {
     expect(screen.queryByText(/Developer mode/)).not.toBeOnTheScreen();
   });
 
+  it('names the passcode setting on iOS, which has no link to it', async () => {
+    await renderOnPhone({ hasScreenLock: false }, 'ios');
+
+    expect(screen.getByText(/Face ID & Passcode/)).toBeOnTheScreen();
+  });
+
   it('continues when the user returns from fixing the setting', async () => {
     const app = await renderOnPhone({ hasScreenLock: false });
 
