@@ -1,6 +1,11 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
+import { flushPendingWork, startEnrolledWallet, TEST_PIN } from '../../../dev/fakes/testWallet';
+import { selectWalletCards } from '../../store/account/selectors';
+import { selectAppPhase } from '../../store/appPhase';
+import { verifyPin } from '../../store/auth/pinThunks';
+import { selectKeyCount } from '../../store/payment/selectors';
+import { checkDeviceAndSync } from '../../store/sync/thunks';
+import { waitForState } from '../../store/waitForState';
 import { createKeychain } from './keychain';
 
 /** As in the library, a write deletes the old entry first and takes longer than a reset. */
@@ -9,18 +14,23 @@ function createFakeLibrary() {
   const library = {
     entries,
     isLocked: false,
-    ACCESSIBLE: {},
+    hasPasscode: true,
+    ACCESSIBLE: { WHEN_PASSCODE_SET_THIS_DEVICE_ONLY: 'whenPasscodeSet' },
     STORAGE_TYPE: {},
+    isPasscodeAuthAvailable: async () => library.hasPasscode,
     getAllGenericPasswordServices: async () => [...entries.keys()],
     resetGenericPassword: async ({ service }) => entries.delete(service),
     async getGenericPassword({ service }) {
       assertUnlocked();
       return entries.has(service) && { password: entries.get(service) };
     },
-    async setGenericPassword(_username, password, { service }) {
+    async setGenericPassword(_username, password, { service, accessible }) {
       entries.delete(service);
-      await flushPromises();
+      await flushPendingWork();
       assertUnlocked();
+      if (accessible === 'whenPasscodeSet' && !library.hasPasscode) {
+        throw new Error('No keychain is available.');
+      }
       entries.set(service, password);
     },
   };
@@ -95,4 +105,63 @@ it('keeps the old value if a locked iPhone refuses a write', async () => {
   library.isLocked = false;
 
   expect(await keychain.getItem('paymentKeys')).toBe('old');
+});
+
+it('binds the payment keys to the passcode', async () => {
+  const library = createFakeLibrary();
+  const setGenericPassword = jest.spyOn(library, 'setGenericPassword');
+
+  await openKeychain(library).setItem('paymentKeys', 'secret');
+
+  expect(setGenericPassword.mock.lastCall[2].accessible).toBe('whenPasscodeSet');
+});
+
+it('stores the wiped key record after the passcode is removed', async () => {
+  const library = createFakeLibrary();
+  const keychain = openKeychain(library);
+  library.hasPasscode = false;
+
+  await keychain.setItem('paymentKeys', 'wiped');
+
+  expect(await keychain.getItem('paymentKeys')).toBe('wiped');
+});
+
+describe.each([
+  ['running', (wallet) => wallet.dispatch(checkDeviceAndSync())],
+  ['closed', (wallet) => wallet.restart()],
+])('after the passcode is removed while the app is %s', (_appState, openApp) => {
+  async function removePasscode() {
+    const wallet = await startEnrolledWallet();
+    const library = createFakeLibrary();
+    const keychain = openKeychain(library);
+    for (const key of ['credentials', 'paymentKeys']) {
+      await keychain.setItem(key, await wallet.phone.platform.keychain.getItem(key));
+    }
+    Object.assign(wallet.phone.platform.keychain, keychain);
+
+    library.hasPasscode = false;
+    library.entries.delete('com.taplet.paymentKeys');
+    wallet.phone.update({ hasScreenLock: false });
+    await openApp(wallet);
+    return { wallet, library };
+  }
+
+  it('shows the device check', async () => {
+    const { wallet } = await removePasscode();
+
+    expect(wallet.select(selectAppPhase)).toBe('deviceCheck');
+  });
+
+  it('pays again with a new passcode and the PIN', async () => {
+    const { wallet, library } = await removePasscode();
+
+    library.hasPasscode = true;
+    wallet.phone.update({ hasScreenLock: true });
+    await openApp(wallet);
+    await wallet.dispatch(verifyPin(TEST_PIN));
+    const hasKeys = (state) => selectKeyCount(state, selectWalletCards(state)[0].id) > 0;
+    await wallet.dispatch(waitForState(hasKeys, 5000));
+
+    expect((await wallet.tap({ amountMinor: 1200 })).outcome).toBe('online');
+  });
 });

@@ -44,10 +44,14 @@ export function createKeychain(
   }
 
   /** Removing the passcode makes iOS destroy the payment keys, but not the session or the PIN. */
-  function getAccessibility(key: string): Keychain.ACCESSIBLE {
-    return key === KEY_RECORD_FORMAT.key
+  async function getAccessibility(key: string): Promise<Keychain.ACCESSIBLE> {
+    if (os === 'android' || key !== KEY_RECORD_FORMAT.key) {
+      return library.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+    }
+    // With no passcode iOS refuses the first class, and the wipe still has to store its record.
+    return (await library.isPasscodeAuthAvailable())
       ? library.ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY
-      : library.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+      : library.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY;
   }
 
   return {
@@ -66,7 +70,7 @@ export function createKeychain(
         }
         await library.setGenericPassword(ACCOUNT_NAME, value, {
           service,
-          accessible: getAccessibility(key),
+          accessible: await getAccessibility(key),
           // The only current storage type that a locked Android phone can read.
           storage: library.STORAGE_TYPE.AES_GCM_NO_AUTH,
         });
