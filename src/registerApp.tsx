@@ -15,6 +15,12 @@ import type { PlatformAdapters, PlatformViews } from './platform/types';
 export function registerApp(platform: PlatformAdapters, getViews: () => PlatformViews): void {
   const wallet = createWallet(platform);
   void wallet.start();
+  platform.lifecycle.subscribe((event) => {
+    // Retries a failed start, for which there is no button while the app is closed.
+    if (event === 'phoneUnlocked' || event === 'foreground') {
+      void wallet.start();
+    }
+  });
 
   AppRegistry.registerComponent(appName, () => {
     const views = getViews();
