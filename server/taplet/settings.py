@@ -38,7 +38,7 @@ HexKey256 = Secret[Annotated[str, Field(pattern=r"^[0-9a-fA-F]{64}$")]]
 class DatabaseSettings(BaseSettings):
     """Required by every process, including migrations and the command line."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True, frozen=True)
 
     database_url: DatabaseUrl
 

@@ -91,7 +91,7 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint(
             "status = 'removed' OR (status = 'locked') = (lock_number > cleared_lock_number)",
-            name="ck_devices_status_matches_lock_numbers",
+            name=op.f("ck_devices_status_matches_lock_numbers"),
         ),
         sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name="fk_devices_customer_id"),
         sa.PrimaryKeyConstraint("id", name="pk_devices"),
@@ -165,10 +165,11 @@ def upgrade() -> None:
         sa.Column("keys_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "num_nulls(token_number, token_expiry, token_aip) IN (0, 3)",
-            name="ck_wallet_cards_token_is_complete",
+            name=op.f("ck_wallet_cards_token_is_complete"),
         ),
         sa.CheckConstraint(
-            "removed_at IS NULL OR NOT is_default", name="ck_wallet_cards_default_is_not_removed"
+            "removed_at IS NULL OR NOT is_default",
+            name=op.f("ck_wallet_cards_default_is_not_removed"),
         ),
         sa.ForeignKeyConstraint(
             ["accepted_terms_version"],
@@ -222,10 +223,12 @@ def upgrade() -> None:
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("decline_reason", sa.String(32), nullable=True),
         sa.CheckConstraint(
-            "is_verified OR status = 'declined'", name="ck_authorizations_unverified_is_declined"
+            "is_verified OR status = 'declined'",
+            name=op.f("ck_authorizations_unverified_is_declined"),
         ),
         sa.CheckConstraint(
-            "atc IS NOT NULL OR NOT is_verified", name="ck_authorizations_verified_consumes_key"
+            "atc IS NOT NULL OR NOT is_verified",
+            name=op.f("ck_authorizations_verified_consumes_key"),
         ),
         sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name="fk_authorizations_device_id"),
         sa.ForeignKeyConstraint(

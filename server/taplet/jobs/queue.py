@@ -29,7 +29,11 @@ def create_celery(settings: ServiceSettings) -> Celery:
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            # A sender fails at once. The worker still reconnects without limit.
             "max_retries": 0,
+            # Periodic jobs replace lost messages. Kombu's own restoration can stop the worker
+            # when Redis goes down during a task.
+            "ack_emulation": False,
         },
         broker_connection_max_retries=None,
         task_publish_retry_policy={"max_retries": 1},
