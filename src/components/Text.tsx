@@ -56,6 +56,7 @@ export type TextColor = keyof typeof COLOR_CLASSES;
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: TextColor;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
