@@ -8,7 +8,7 @@ from fastapi import FastAPI
 from taplet.observability import configure_crash_reports, configure_logging
 from taplet.routes import api_router
 from taplet.settings import ApiSettings, load_settings
-from taplet.web.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from taplet.web.middleware import BodyLimitMiddleware, RequestMiddleware
 from taplet.web.problems import register_problem_handlers
 from taplet.web.resources import Resources, open_resources
 
@@ -30,6 +30,6 @@ def build_app(settings: ApiSettings) -> FastAPI:
     app = FastAPI(lifespan=provide_resources, openapi_url=None, redirect_slashes=False)
     app.include_router(api_router)
     app.add_middleware(BodyLimitMiddleware, max_body_bytes=settings.max_body_bytes)
-    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(RequestMiddleware)
     register_problem_handlers(app)
     return app

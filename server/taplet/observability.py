@@ -41,10 +41,17 @@ def _redact_secrets(value: object) -> object:
 
 
 def _render_log_entry(_logger: WrappedLogger, _method_name: str, entry: EventDict) -> str:
-    return json.dumps(_redact_secrets(entry))
+    # A proxy's request id can look like a key.
+    return json.dumps(
+        {
+            field: value if field == "request_id" else _redact_secrets(value)
+            for field, value in entry.items()
+        }
+    )
 
 
-def _redact_crash_report(event: Event, _hint: Hint) -> Event:
+def _prepare_crash_report(event: Event, _hint: Hint) -> Event:
+    event.setdefault("tags", {}).update(structlog.contextvars.get_contextvars())
     redacted_event = {
         field: _redact_secrets(value) if field in _SENTRY_TEXT_FIELDS else value
         for field, value in event.items()
@@ -76,7 +83,7 @@ def configure_logging(settings: ServiceSettings) -> None:
     logging.basicConfig(handlers=[library_handler], level=settings.log_level, force=True)
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True
-    # Uvicorn's access log contains query strings. RequestLogMiddleware replaces it.
+    # Uvicorn's access log contains query strings. RequestMiddleware replaces it.
     logging.getLogger("uvicorn.access").handlers.clear()
 
 
@@ -85,7 +92,7 @@ def configure_crash_reports(settings: ServiceSettings) -> None:
         return
     sentry_sdk.init(
         dsn=settings.sentry_dsn,
-        before_send=_redact_crash_report,
+        before_send=_prepare_crash_report,
         data_collection={
             "user_info": False,
             "cookies": {"mode": "off"},

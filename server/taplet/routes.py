@@ -13,7 +13,7 @@ from taplet.support import router as support
 from taplet.sync import router as sync
 from taplet.terms import router as terms
 from taplet.wallet_cards import router as wallet_cards
-from taplet.web.issuer_auth import authenticate_issuer
+from taplet.web.issuer_auth import IssuerApiKey
 from taplet.web.problems import Problem
 
 api_router = APIRouter(
@@ -30,7 +30,7 @@ for feature in (authorizations, cards, exchange_rates, terms):
         feature.issuer_router,
         prefix="/issuer",
         tags=["issuer"],
-        dependencies=[Depends(authenticate_issuer)],
+        dependencies=[Depends(IssuerApiKey(name="X-API-Key"))],
     )
 for feature in (sync, keys, sessions, cards, terms, wallet_cards, devices, live):
     api_router.include_router(feature.router, tags=["app"])

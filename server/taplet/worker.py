@@ -34,6 +34,8 @@ app.conf.update(
         job.value: {
             "task": job.value,
             "schedule": settings.periodic_job_interval_seconds,
+            # A worker that returns from an outage skips the backlog.
+            "options": {"expires": 60},
         }
         for job in _PERIODIC_JOBS
     },

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import hypothesis
 import pytest
+import structlog
 from fastapi.testclient import TestClient
 
 from taplet.app import build_app
@@ -15,6 +16,9 @@ from tests.harness.payments import PaymentCard
 from tests.harness.worker import Worker
 
 pytest_plugins = ["tests.harness.infrastructure"]
+
+# The default renderer takes seconds to print a traceback with all its local variables.
+structlog.configure([structlog.processors.format_exc_info, structlog.processors.JSONRenderer()])
 
 hypothesis.settings.register_profile(
     "seeded",

@@ -34,6 +34,10 @@ def test_config_is_public(api):
     }
 
 
+def test_sync_response_is_not_cacheable(phone):
+    assert phone.request("GET", "/sync").headers["Cache-Control"] == "no-store"
+
+
 def test_sync_returns_default_limits(phone):
     assert phone.sync_wallet()["limits"] == {
         "maxScreenOnAmountCents": 1500,

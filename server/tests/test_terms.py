@@ -15,6 +15,7 @@ WINDOWS_FILE = f"{TEXT}\n".replace("\n", "\r\n").encode("utf-8-sig")
     [
         pytest.param(TEXT.encode(), id="clean"),
         pytest.param(WINDOWS_FILE, id="byte order mark and CRLF"),
+        pytest.param(TEXT.encode("utf-16"), id="UTF-16"),
         pytest.param(unicodedata.normalize("NFD", TEXT).encode(), id="decomposed accents"),
         pytest.param(TEXT.replace("\n", " \n").encode(), id="trailing spaces"),
     ],

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, status
@@ -10,6 +11,7 @@ from taplet.authorizations.schemas import (
 )
 from taplet.jobs.dispatcher import Dispatcher, DispatcherDep
 from taplet.web.dependencies import ResourcesDep, SessionDep
+from taplet.web.resources import DATABASE_TIMEOUT_SECONDS
 
 issuer_router = APIRouter(prefix="/authorizations")
 
@@ -19,7 +21,11 @@ async def authorize_payment(
     body: AuthorizationRequest, resources: ResourcesDep, background_tasks: BackgroundTasks
 ) -> AuthorizationResponse:
     """Verify a cryptogram and consume its key. A retry returns the first answer."""
-    async with resources.authorization_engine.connect() as connection:
+    async with (
+        asyncio.timeout(DATABASE_TIMEOUT_SECONDS),
+        resources.authorization_semaphore,
+        resources.authorization_engine.connect() as connection,
+    ):
         response, device_id = await verification.authorize_payment(
             connection, body, resources.key_cipher, resources.settings.bank_country_code
         )

@@ -1,6 +1,7 @@
 import re
 import unicodedata
 
+import webencodings
 from fastapi import UploadFile
 
 from taplet.errors import ErrorCode, TapletError
@@ -17,10 +18,12 @@ async def read_terms_upload(file: UploadFile) -> str:
             ErrorCode.UNSUPPORTED_FILE, f"file is neither text/plain nor *.txt: {_SAVE_ADVICE}"
         )
     try:
-        text = (await file.read()).decode("utf-8-sig")
+        # A byte order mark, as Windows editors write it, overrides the default encoding.
+        text, _ = webencodings.decode(await file.read(), "utf-8", errors="strict")
     except UnicodeDecodeError as error:
         raise TapletError(
-            ErrorCode.UNSUPPORTED_FILE, f"file is not UTF-8 at byte {error.start}: {_SAVE_ADVICE}"
+            ErrorCode.UNSUPPORTED_FILE,
+            f"file is not valid {error.encoding} at byte {error.start}: {_SAVE_ADVICE}",
         ) from error
     if match := _CONTROL_CHARACTER.search(text):
         raise TapletError(

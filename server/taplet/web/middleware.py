@@ -3,7 +3,6 @@ import time
 from http import HTTPStatus
 from uuid import uuid4
 
-import sentry_sdk
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
@@ -14,8 +13,8 @@ _REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_.-]{1,64}")
 logger = structlog.get_logger()
 
 
-class RequestLogMiddleware:
-    """Assigns each request an id, unless the caller sent one, and logs its outcome."""
+class RequestMiddleware:
+    """Gives each request an id, the common response headers and a log entry."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -30,19 +29,21 @@ class RequestLogMiddleware:
             request_id = str(uuid4())
         scope["state"]["request_id"] = request_id
         structlog.contextvars.bind_contextvars(request_id=request_id)
-        sentry_sdk.set_tag("request_id", request_id)
         status: int = HTTPStatus.INTERNAL_SERVER_ERROR
         start_time = time.perf_counter()
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                MutableHeaders(scope=message).append("x-request-id", request_id)
+                headers = MutableHeaders(scope=message)
+                headers.append("x-request-id", request_id)
+                # Responses carry session tokens and keys, which a phone's HTTP cache would store.
+                headers.append("cache-control", "no-store")
             await send(message)
 
         try:
-            await self._app(scope, receive, send_with_request_id)
+            await self._app(scope, receive, send_with_headers)
         finally:
             logger.info(
                 "request",

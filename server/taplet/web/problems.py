@@ -62,6 +62,7 @@ def register_problem_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(TimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", exc_info=error)
         return render_problem(

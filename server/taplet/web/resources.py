@@ -1,5 +1,6 @@
 """The connections and clients that live as long as an API process."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,13 +15,15 @@ from taplet.sessions.openid import OpenIdClient
 from taplet.settings import ApiSettings
 from taplet.web.rate_limiter import RateLimiter
 
+DATABASE_TIMEOUT_SECONDS = 10
+
 
 class Resources:
     def __init__(self, settings: ApiSettings) -> None:
         pool_options = {
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
-            "pool_timeout": 10,
+            "pool_timeout": DATABASE_TIMEOUT_SECONDS,
         }
         self.settings = settings
         self.engine = create_engine(settings, **pool_options)
@@ -29,6 +32,9 @@ class Resources:
         self.authorization_engine = create_engine(
             settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True, **pool_options
         )
+        # The pool lets a new request overtake waiting ones, which starves some under load.
+        # A semaphore admits them in order.
+        self.authorization_semaphore = asyncio.Semaphore(settings.database_pool_size)
         self.key_cipher = create_key_cipher(settings)
         self.redis = create_redis(settings)
         self.celery = create_celery(settings)
