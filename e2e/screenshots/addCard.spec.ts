@@ -1,13 +1,6 @@
 import { PROVISIONING_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '../../src/core/api/sendRequest';
 import type { WalletApp } from '../support/walletApp';
-import {
-  BUSINESS_CREDIT,
-  BUSINESS_DEBIT,
-  createCustomer,
-  PERSONAL_CREDIT,
-  test,
-  VISA,
-} from './support/fixtures';
+import { ALL_CARDS, createCustomer, test, VISA } from './support/fixtures';
 import { deferRequests, editSyncResponses, rejectRequests, type ErrorCode } from './support/routes';
 import { expireTimers } from './support/timers';
 
@@ -32,9 +25,7 @@ test('a customer adds a first card and sets up the phone', async ({ preview, cap
   const { app, panel } = preview;
   await panel.setSwitch('Default wallet', false);
   await panel.setSwitch('Notices allowed', false);
-  await preview.enrolPhone(
-    await createCustomer([VISA, PERSONAL_CREDIT, BUSINESS_DEBIT, BUSINESS_CREDIT]),
-  );
+  await preview.enrolPhone(await createCustomer(ALL_CARDS));
   await captureState('dashboard-empty', 'No cards yet');
 
   await app.pressButton('Add card');
@@ -89,7 +80,8 @@ test('provisioning outlasts its timeout', async ({ preview, page, captureState }
     ),
   );
   await app.pressButton('Add card');
-  await Promise.all([page.waitForResponse('**/api/wallet-cards'), submitSelectedCard(app)]);
+  await submitSelectedCard(app);
+  // The timeout starts with the sync that lists the card in the panel.
   await page.getByRole('group', { name: `Card ${VISA.last4}` }).waitFor();
   await captureState('add-card-provisioning', 'Adding your card');
 

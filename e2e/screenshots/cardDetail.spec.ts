@@ -1,19 +1,10 @@
 import { updateCard } from '../../dev/bank/backOfficeClient';
 import { getCardId } from '../../dev/bank/customers';
-import {
-  BUSINESS_CREDIT,
-  BUSINESS_DEBIT,
-  createCustomer,
-  PERSONAL_CREDIT,
-  test,
-  VISA,
-} from './support/fixtures';
+import { ALL_CARDS, BUSINESS_CREDIT, createCustomer, test, VISA } from './support/fixtures';
 
 test('a customer chooses a card, then removes it', async ({ preview, captureState }) => {
   const { app } = preview;
-  await preview.setUpWallet(
-    await createCustomer([VISA, BUSINESS_CREDIT, PERSONAL_CREDIT, BUSINESS_DEBIT]),
-  );
+  await preview.setUpWallet(await createCustomer(ALL_CARDS));
   await captureState('dashboard-many-cards', 'Ready to pay');
 
   await app.pressButton('Add card');
@@ -36,7 +27,7 @@ test('a customer chooses a card, then removes it', async ({ preview, captureStat
 
 test('the customer and then the bank suspend a card', async ({ preview, captureState }) => {
   const { app, panel } = preview;
-  const customer = await createCustomer();
+  const customer = await createCustomer([VISA, BUSINESS_CREDIT]);
   await preview.setUpWallet(customer);
   await app.getCard(VISA).click();
   await captureState('card-detail-default', 'Offline payments left');
@@ -51,7 +42,7 @@ test('the customer and then the bank suspend a card', async ({ preview, captureS
   await captureState('dashboard-suspended', 'Card is suspended');
 
   await app.getCard(VISA).click();
-  await panel.runBankAction('Suspend');
+  await panel.runBankAction('Suspend', VISA.last4);
   await captureState('card-detail-suspended-by-bank', 'Your bank has suspended this card');
 
   await updateCard(process.env.BANK_URL!, getCardId(customer, VISA), { status: 'expired' });

@@ -1,6 +1,6 @@
 import type { components } from '../../src/core/api/schema';
 import { getAppFrame } from './support/capture';
-import { createCustomer, discardErrors, test, VISA } from './support/fixtures';
+import { createCustomer, discardErrors, PERSONAL_CREDIT, test, VISA } from './support/fixtures';
 import { editSyncResponses } from './support/routes';
 
 type DeclineReason = components['schemas']['DeclineReason'];
@@ -16,7 +16,9 @@ const BANK_DECLINES: [name: string, declineReason: DeclineReason, expectedText: 
 ];
 
 test('the bank declines a payment', async ({ preview, captureState }) => {
-  await preview.setUpWallet(await createCustomer([{ ...VISA, availableEurCents: 1000 }]));
+  await preview.setUpWallet(
+    await createCustomer([{ ...VISA, availableEurCents: 1000 }, PERSONAL_CREDIT]),
+  );
   await preview.panel.tapPhone({ amount: 24.5 });
   await captureState('pay-declined-insufficient-funds', 'enough money');
 

@@ -9,6 +9,10 @@ test('an iPhone is set up and pays', async ({ preview, page, captureState }) => 
   await captureState('ios-device-check-not-eligible', 'Taplet can’t pay on this iPhone');
 
   await panel.selectOption('NFC hardware', 'Present');
+  await panel.setSwitch('Screen lock', false);
+  await captureState('ios-device-check-no-screen-lock', 'turn the passcode on');
+
+  await panel.setSwitch('Screen lock', true);
   await captureState('ios-sign-in', 'Sign in with your bank');
 
   await preview.setUpWallet(await createCustomer([PERSONAL_CREDIT, VISA]), { useBiometrics: true });

@@ -1,7 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
 import { buildCard } from '../../../dev/bank/customers';
-import { test as base } from '../../support/fixtures';
+import { test as base, VISA } from '../../support/fixtures';
 import type { Preview } from '../../support/preview';
 import { captureVariants } from './capture';
 import { suspendLongTimers } from './timers';
@@ -13,8 +13,9 @@ export const PERSONAL_CREDIT = buildCard({
   network: 'mastercard',
   funding: 'credit',
 });
-export const BUSINESS_DEBIT = buildCard({ last4: '5502', kind: 'business' });
+const BUSINESS_DEBIT = buildCard({ last4: '5502', kind: 'business' });
 export const BUSINESS_CREDIT = buildCard({ ...PERSONAL_CREDIT, last4: '7730', kind: 'business' });
+export const ALL_CARDS = [VISA, BUSINESS_CREDIT, PERSONAL_CREDIT, BUSINESS_DEBIT];
 
 /** Removes the reports of an injected fault. Any other error still fails the test. */
 export function discardErrors({ errors }: Preview, faultMessage: string): void {
@@ -33,7 +34,7 @@ export const test = base.extend<{ captureState: CaptureState }>({
   async captureState({ preview: { app, page } }, use) {
     await use(async (name, expected) => {
       const locator = (typeof expected === 'string' ? app.getText(expected) : expected).first();
-      await expect(locator).toBeVisible();
+      await expect(locator, `state ${name} is reached`).toBeVisible();
       await captureVariants(page, name);
       await expect(locator, `state ${name} lasts until its capture ends`).toBeVisible();
     });
