@@ -11,14 +11,17 @@ interface BannerProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** False if the parent announces `message`. */
+  isAnnounced?: boolean;
 }
 
 export function Banner({
   message,
   tone = 'warning',
   icon = 'alert-circle-outline',
+  isAnnounced = true,
 }: BannerProps): ReactNode {
-  useAnnouncement(message);
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <View
       accessible

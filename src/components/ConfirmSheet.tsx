@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from './Banner';
@@ -32,18 +32,23 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
 }: ConfirmSheetProps): ReactNode {
+  const [isPending, setIsPending] = useState(false);
+
   async function handleConfirm(): Promise<void> {
+    setIsPending(true);
     try {
       await onConfirm();
     } catch (error) {
       // The modal would cover the toast that Button shows for the error.
       onClose();
       throw error;
+    } finally {
+      setIsPending(false);
     }
   }
 
   return (
-    <Sheet label={title} isVisible={isVisible} onClose={onClose}>
+    <Sheet label={title} isVisible={isVisible} onClose={onClose} canClose={!isPending}>
       <View className="gap-3 px-4">
         <View className="items-center gap-2 px-3 pb-2">
           <IconTile icon={icon} tone="danger" size="medium" />
@@ -56,7 +61,7 @@ export function ConfirmSheet({
         </View>
         {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
         <Button variant="destructive" label={confirmLabel} onPress={handleConfirm} />
-        <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+        <Button variant="secondary" label={cancelLabel} isDisabled={isPending} onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -9,25 +9,38 @@ const styles = StyleSheet.create({ modal: { justifyContent: 'flex-end', margin: 
 interface SheetProps {
   label: string;
   isVisible: boolean;
+  canClose?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function Sheet({ label, isVisible, onClose, children }: SheetProps): ReactNode {
+export function Sheet({
+  label,
+  isVisible,
+  canClose = true,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   // The library treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : 260;
+  const handleClose = canClose ? onClose : undefined;
 
   return (
     <Modal
       aria-label={label}
       isVisible={isVisible}
       customBackdrop={
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="flex-1 bg-black" />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={handleClose}
+          className="flex-1 bg-black"
+        />
       }
-      onBackButtonPress={onClose}
-      onSwipeComplete={onClose}
+      onBackButtonPress={handleClose}
+      onSwipeComplete={handleClose}
       swipeDirection="down"
       propagateSwipe
       animationInTiming={durationMs}
@@ -39,7 +52,7 @@ export function Sheet({ label, isVisible, onClose, children }: SheetProps): Reac
       style={styles.modal}
     >
       <View
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={handleClose}
         className="max-h-[90%] rounded-t-sheet bg-surface"
         style={{ paddingBottom: insets.bottom }}
       >

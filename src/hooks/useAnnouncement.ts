@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader speak `message` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(message: string | null): void {
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    if (message) {
+    // A covered screen stays mounted. A toast belongs to no screen.
+    if (message && (navigation?.isFocused() ?? true)) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [message, navigation]);
 }

@@ -46,7 +46,9 @@ async function completePurpose(simulation: Simulation, action: Authentication): 
   const isTapPrompt = simulation.select(selectTapFlow)?.step === 'enterPin';
   if (purpose === 'confirmPayment' || (purpose === 'confirmTap' && isTapPrompt)) {
     const sale = purpose === 'confirmTap' ? simulation.requestedSale : null;
-    await simulation.dispatch(sale ? confirmTap() : confirmNextPayment());
+    await simulation.dispatch(
+      sale ? confirmTap({ currency: 'EUR', ...sale }) : confirmNextPayment(),
+    );
     // Either interruption voids a PreAuth, including one that is about to be granted.
     if (interruption === null) {
       simulation.report({ kind: 'preAuthGranted', sale });

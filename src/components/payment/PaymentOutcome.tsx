@@ -31,7 +31,8 @@ export function PaymentOutcome({
   const { isCompact } = useLayout();
   const { icon, tone } = STATUS_APPEARANCE[status];
   const title = t(`receipt.title.${payment?.type ?? 'purchase'}.${status}`);
-  useAnnouncement(title);
+  // On iOS, a second announcement would interrupt the first.
+  useAnnouncement(explanation === null ? title : `${title}. ${explanation}`);
 
   return (
     <View className={clsx('grow justify-center', isCompact ? 'gap-3' : 'gap-6')}>
@@ -59,7 +60,12 @@ export function PaymentOutcome({
       </View>
       <View className="gap-3">
         {explanation !== null && (
-          <Banner tone={tone} icon="information-outline" message={explanation} />
+          <Banner
+            tone={tone}
+            icon="information-outline"
+            message={explanation}
+            isAnnounced={false}
+          />
         )}
         {children}
       </View>

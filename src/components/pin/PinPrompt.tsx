@@ -47,11 +47,14 @@ export function PinPrompt({
       setFailure(result);
     }
   });
-  useOnceInForeground(promptForBiometrics, canUseBiometrics);
+  // The PIN turns biometrics on again after an enrolment change, which must not open a prompt.
+  const [hadBiometricsAtMount] = useState(canUseBiometrics);
+  useOnceInForeground(promptForBiometrics, hadBiometricsAtMount);
 
   async function submitPin(pin: string): Promise<boolean> {
-    const isAccepted = (await dispatch(verifyPin(pin))) === 'passed';
-    setFailure(isAccepted ? null : 'wrong');
+    const result = await dispatch(verifyPin(pin));
+    const isAccepted = result === 'passed';
+    setFailure(isAccepted || result === 'interrupted' ? null : 'wrong');
     if (isAccepted) {
       await onPassed?.();
     }

@@ -37,6 +37,10 @@ export const dashboard = {
       body: 'Until it’s the default, Taplet can only pay while it’s open.',
     },
     noCard: { title: 'No default card', body: 'Open a card and set it as your default.' },
+    cardRemoved: {
+      title: 'Card was removed',
+      body: 'Your bank removed the card that you chose for the next payment.',
+    },
     cardProvisioning: {
       title: 'Card is being added',
       body: 'You can pay with it as soon as your bank has set it up.',

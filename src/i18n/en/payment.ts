@@ -71,6 +71,7 @@ export const payment = {
 export const pay = {
   action: 'Pay',
   holdToTerminal: 'Hold your phone to the terminal',
+  pressPay: 'Press Pay when you’re at the terminal',
   presentmentFailed: 'Your iPhone isn’t ready to pay. Wait a moment and try again.',
   instructions: {
     android: 'Turn the screen on and hold your phone to the terminal.',

@@ -164,7 +164,7 @@ describe('provisioning', () => {
     expect(screen.getByRole('checkbox')).not.toBeChecked();
   });
 
-  it.failing('reports a refusal that arrives after the user has gone back', async () => {
+  it('reports a refusal that arrives after the user has gone back', async () => {
     const { server } = await renderAddCard();
     server.state.newCardStatus = 'provisioning';
     await submitCard();

@@ -9,6 +9,8 @@ import type { ApiFailure, EligibleCard } from '../../core/api/types';
 import { useAction } from '../../hooks/useAction';
 import { usePlatform } from '../../hooks/useAppContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useToast } from '../../hooks/useToast';
+import { summarizeFailure } from '../../i18n/failureText';
 import type { ScreenProps } from '../../routes/types';
 import { addCard } from '../../store/account/cardThunks';
 import { useGetEligibleCardsQuery, useGetTermsQuery } from '../../store/queries';
@@ -25,6 +27,7 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>): ReactNode
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics } = usePlatform();
+  const showToast = useToast();
   const cardsQuery = useGetEligibleCardsQuery();
   const termsQuery = useGetTermsQuery();
   const [attempt, setAttempt] = useState<Attempt | null>(null);
@@ -33,6 +36,10 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>): ReactNode
     async (card: EligibleCard, termsVersion: string) => {
       setAttempt({ card, termsVersion, failure: null });
       const result = await dispatch(addCard(card.id, termsVersion));
+      if (result !== 'added' && !navigation.isFocused()) {
+        showToast('error', summarizeFailure(t, result));
+        return;
+      }
       haptics.play(result === 'added' ? 'success' : 'error');
       if (result !== 'added') {
         setAttempt({ card, termsVersion, failure: result });

@@ -59,7 +59,9 @@ export function SignInScreen(): ReactNode {
       footer={
         <>
           {banner}
-          {failure === 'device_locked' && <SupportButton variant="secondary" />}
+          {(failure === 'device_locked' || failure === 'device_limit_reached') && (
+            <SupportButton variant="secondary" />
+          )}
           <Button
             label={t('signIn.action')}
             pendingLabel={t('signIn.waiting')}

@@ -82,20 +82,17 @@ describe('App unlock', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Wrong PIN. 4 attempts left');
   });
 
-  it.failing(
-    'shows no error when a screen lock interrupts the check of the right PIN',
-    async () => {
-      const keychain = createFaultyStorage();
-      const app = await renderAfterRestart({ keychain });
-      const suspendedWrite = keychain.suspendNextWrite();
-      await enterPin(TEST_PIN);
+  it('shows no error when a screen lock interrupts the check of the right PIN', async () => {
+    const keychain = createFaultyStorage();
+    const app = await renderAfterRestart({ keychain });
+    const suspendedWrite = keychain.suspendNextWrite();
+    await enterPin(TEST_PIN);
 
-      await app.updatePhone({ isLocked: true });
-      await runAndRender(await suspendedWrite);
+    await app.updatePhone({ isLocked: true });
+    await runAndRender(await suspendedWrite);
 
-      expect(screen.queryByText(/Wrong PIN/)).not.toBeOnTheScreen();
-    },
-  );
+    expect(screen.queryByText(/Wrong PIN/)).not.toBeOnTheScreen();
+  });
 
   it('replaces an open sheet when the screen locks', async () => {
     const app = await renderEnrolledApp();

@@ -93,17 +93,14 @@ describe('Sign-in', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
-  it.failing(
-    'offers the support call when a new installation finds its device locked',
-    async () => {
-      const app = await renderSignIn();
-      app.server.setFault('POST /session', { status: 409, code: 'device_locked' });
+  it('offers the support call when a new installation finds its device locked', async () => {
+    const app = await renderSignIn();
+    app.server.setFault('POST /session', { status: 409, code: 'device_locked' });
 
-      await pressButton(SIGN_IN_LABEL);
+    await pressButton(SIGN_IN_LABEL);
 
-      expect(screen.getByRole('button', { name: 'Call support' })).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByRole('button', { name: 'Call support' })).toBeOnTheScreen();
+  });
 
   it('times out after 10 s and allows a retry', async () => {
     const app = await renderSignIn();

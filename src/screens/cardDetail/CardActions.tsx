@@ -16,11 +16,19 @@ import {
 } from '../../store/account/cardThunks';
 import { RoundButton } from './RoundButton';
 
+const DOUBLE_PRESS_INTERVAL_MS = 500;
+
 export function CardActions({ card }: { card: WalletCard }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function handleSuspend(): Promise<void> {
+    await dispatch(suspendCard(card.id));
+    // The same button is now Resume. It stays pending, so that a double press does not reach it.
+    await new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_PRESS_INTERVAL_MS));
+  }
 
   async function handleResume(): Promise<void> {
     const result = await dispatch(resumeCard(card.id));
@@ -54,7 +62,7 @@ export function CardActions({ card }: { card: WalletCard }): ReactNode {
           icon="pause"
           label={t('cardDetail.suspend')}
           isDisabled={card.status !== 'active'}
-          onPress={() => dispatch(suspendCard(card.id))}
+          onPress={handleSuspend}
         />
       )}
       <RoundButton

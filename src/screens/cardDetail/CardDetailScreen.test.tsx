@@ -74,7 +74,7 @@ describe('suspension', () => {
     expect(screen.getByText(/You suspended this card/)).toBeOnTheScreen();
   });
 
-  it.failing('is not undone by the second press of a double press', async () => {
+  it('is not undone by the second press of a double press', async () => {
     await renderCardDetail();
 
     await pressButton('Suspend');

@@ -14,6 +14,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { PRE_AUTH_DURATION_MS } from '../../core/payment/constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePlatform } from '../../hooks/useAppContext';
 import { useTheme } from '../../hooks/useTheme';
 
 // A circle of radius 18 that starts at the top and runs clockwise.
@@ -57,12 +58,13 @@ function CountdownRing({ secondsLeft }: { secondsLeft: number }): ReactNode {
 
 export function CountdownPanel({ secondsLeft }: { secondsLeft: number }): ReactNode {
   const { t } = useTranslation();
+  const { os } = usePlatform();
   useAnnouncement(t('dashboard.confirmed'));
   return (
     <Panel>
       <Row
         leading={<CountdownRing secondsLeft={secondsLeft} />}
-        title={t('pay.holdToTerminal')}
+        title={t(os === 'ios' ? 'pay.pressPay' : 'pay.holdToTerminal')}
         subtitle={t('dashboard.confirmed')}
       />
     </Panel>

@@ -132,19 +132,16 @@ describe('the status row', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Connect to the internet and try again/);
   });
 
-  it.failing(
-    'does not report a missing default when the bank removes the next payment card',
-    async () => {
-      const app = await renderEnrolledApp({ cards: [VISA_CARD, MASTERCARD_CARD] });
-      await pressButton(/^Mastercard 7730/);
-      await pressButton('Use for next payment');
+  it('does not report a missing default when the bank removes the next payment card', async () => {
+    const app = await renderEnrolledApp({ cards: [VISA_CARD, MASTERCARD_CARD] });
+    await pressButton(/^Mastercard 7730/);
+    await pressButton('Use for next payment');
 
-      app.server.state.walletCards.pop();
-      await pullToRefresh();
+    app.server.state.walletCards.pop();
+    await pullToRefresh();
 
-      expect(screen.queryByText('No default card')).not.toBeOnTheScreen();
-    },
-  );
+    expect(screen.queryByText('No default card')).not.toBeOnTheScreen();
+  });
 });
 
 describe('recent payments', () => {

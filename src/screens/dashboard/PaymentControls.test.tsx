@@ -97,21 +97,18 @@ describe('the countdown', () => {
     expect(screen.getByRole('button', { name: 'Confirm payment' })).toBeOnTheScreen();
   });
 
-  it.failing(
-    'is not shown for a PreAuth that covers only the amount of an earlier tap',
-    async () => {
-      const app = await renderEnrolledApp();
-      await app.tap({ amountMinor: 15000 });
-      await enterPin(TEST_PIN);
+  it('is not shown for a PreAuth that covers only the amount of an earlier tap', async () => {
+    const app = await renderEnrolledApp();
+    await app.tap({ amountMinor: 15000 });
+    await enterPin(TEST_PIN);
 
-      await app.tap({ amountMinor: 16000 });
-      await pressButton('Close');
+    await app.tap({ amountMinor: 16000 });
+    await pressButton('Close');
 
-      expect(screen.queryByText('Your next payment is confirmed')).not.toBeOnTheScreen();
-    },
-  );
+    expect(screen.queryByText('Your next payment is confirmed')).not.toBeOnTheScreen();
+  });
 
-  it.failing('does not omit the Pay step from its instructions on iOS', async () => {
+  it('does not omit the Pay step from its instructions on iOS', async () => {
     await renderCountdown({ os: 'ios' });
 
     expect(screen.queryByText('Hold your phone to the terminal')).not.toBeOnTheScreen();

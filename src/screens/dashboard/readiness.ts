@@ -16,6 +16,7 @@ export const READINESS_APPEARANCE: Record<TapReadiness, ReadinessAppearance> = {
   secureNfcOn: { icon: 'cellphone-lock', tone: 'warning', isBlocking: false },
   notDefaultWallet: { icon: 'wallet-outline', tone: 'warning', isBlocking: false },
   noCard: { icon: 'credit-card-off-outline', tone: 'warning', isBlocking: true },
+  cardRemoved: { icon: 'credit-card-off-outline', tone: 'warning', isBlocking: true },
   cardProvisioning: { icon: 'timer-sand', tone: 'warning', isBlocking: true },
   cardSuspended: { icon: 'pause', tone: 'danger', isBlocking: true },
   nfcOff: { icon: 'cellphone-nfc-off', tone: 'danger', isBlocking: true },

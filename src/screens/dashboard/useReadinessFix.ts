@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useWalletRefresh } from '../../hooks/useWalletRefresh';
 import { requestDefaultWallet, requestNoticePermission } from '../../store/device/thunks';
 import { selectPayingCard, type TapReadiness } from '../../store/payment/selectors';
+import { chooseNextPaymentCard } from '../../store/payment/thunks';
 
 /** Returns the button that resolves `readiness`, if there is one. */
 export function useReadinessFix(
@@ -46,6 +47,11 @@ export function useReadinessFix(
           onPress: () => navigation.navigate('CardDetail', { walletCardId: card.id }),
         }
       );
+    case 'cardRemoved':
+      return {
+        label: t('cardDetail.useDefaultCard'),
+        onPress: () => dispatch(chooseNextPaymentCard(null)),
+      };
     case 'noCard':
     case 'ready':
       return null;

@@ -74,7 +74,7 @@ describe('History', () => {
     expect(screen.getByText('€4.20')).toBeOnTheScreen();
   });
 
-  it.failing('does not announce the banner of the hidden Dashboard', async () => {
+  it('does not announce the banner of the hidden Dashboard', async () => {
     const app = await renderHistory(await startWithPayment());
 
     await app.updatePhone({ isOnline: false });

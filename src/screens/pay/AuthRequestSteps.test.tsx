@@ -104,7 +104,7 @@ describe('a PIN request', () => {
     expect(screen.getByLabelText('0 of 6 digits entered')).toBeOnTheScreen();
   });
 
-  it.failing('does not authorize another amount that is tapped during the PIN check', async () => {
+  it('does not authorize another amount that is tapped during the PIN check', async () => {
     const keychain = createFaultyStorage();
     const app = await renderPinRequest({ keychain });
     const suspendedWrite = keychain.suspendNextWrite();

@@ -90,7 +90,7 @@ export function EnterPinStep({ request, onClose }: AuthRequestStepProps): ReactN
         }
         reason={reason}
         biometricsTitle={t('pay.biometricsTitle', { summary: paymentSummary })}
-        onPassed={() => dispatch(confirmTap())}
+        onPassed={() => dispatch(confirmTap(request.payment))}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { selectTapFlow } from '../../store/payment/selectors';
+import { selectTapFlow, selectTapFlowStartMs } from '../../store/payment/selectors';
 import { dismissTapFlow } from '../../store/payment/thunks';
 import { EnterPinStep, UnlockPhoneStep } from './AuthRequestSteps';
 import { DeclinedStep, ResultStep } from './ResultSteps';
@@ -11,6 +11,7 @@ import { TapAgainStep } from './TapAgainStep';
 export function PayScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const flow = useAppSelector(selectTapFlow);
+  const startMs = useAppSelector(selectTapFlowStartMs);
   const handleClose = (): void => dispatch(dismissTapFlow());
 
   // This is the only route in the stack, so the back button would otherwise exit the app.
@@ -35,7 +36,7 @@ export function PayScreen(): ReactNode {
     case 'result':
       return <ResultStep key={flow.entryId} entryId={flow.entryId} onClose={handleClose} />;
     case 'declined':
-      return <DeclinedStep decline={flow.decline} onClose={handleClose} />;
+      return <DeclinedStep key={startMs} decline={flow.decline} onClose={handleClose} />;
     case undefined:
       return null;
   }

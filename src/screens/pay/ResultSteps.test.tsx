@@ -68,7 +68,7 @@ describe('a payment', () => {
     expect(app.hapticEffects).toEqual([effect]);
   });
 
-  it.failing('announces a decline before its reason', async () => {
+  it('announces a decline before its reason', async () => {
     const app = await renderAfterTap();
 
     await app.sendBankResult({ status: 'declined', declineReason: 'insufficient_funds' });
@@ -153,7 +153,7 @@ describe('a declined tap', () => {
     expect(app.hapticEffects).toEqual(['error']);
   });
 
-  it.failing('plays the error haptic again for a second declined tap', async () => {
+  it('plays the error haptic again for a second declined tap', async () => {
     const app = await renderSuspendedCardDecline();
     await app.advanceTime(1000);
 

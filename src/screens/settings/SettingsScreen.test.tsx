@@ -132,7 +132,7 @@ describe('Remove this device', () => {
     expect(screen.getByRole('button', { name: 'Remove device' })).toBeEnabled();
   });
 
-  it.failing('disables Keep device once the request is sent', async () => {
+  it('disables Keep device once the request is sent', async () => {
     const app = await renderRemovalSheet();
     app.server.setFault(REMOVAL_ROUTE, 'noResponse');
 

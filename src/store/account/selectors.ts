@@ -18,6 +18,6 @@ export const selectWalletCard = (state: RootState, walletCardId: string): Wallet
 export const selectLimits = (state: RootState): TierLimits | null =>
   state.account.synced?.limits ?? null;
 
-/** Null until the first sync. */
+/** Null until the first sign-in attempt. */
 export const selectBankConfig = (state: RootState): BankConfig | null =>
-  state.account.synced?.config ?? null;
+  state.account.synced?.config ?? state.auth.bankConfig;

@@ -11,7 +11,7 @@ import { syncWallet } from '../sync/thunks';
 import type { AppThunk } from '../types';
 import { revokeAuthorizations } from './revokeAuthorizations';
 import { selectDeviceId, selectIsSessionExpired } from './selectors';
-import { pinSetupAllowed } from './slice';
+import { bankConfigReceived, pinSetupAllowed } from './slice';
 
 export type SignInResult = 'signedIn' | 'cancelled' | ApiFailure;
 
@@ -34,8 +34,9 @@ export function wipeWallet(): AppThunk<Promise<void>> {
 
 /** Resolves to null if the user cancels. */
 function requestSession(): AppThunk<Promise<ApiSession | null>> {
-  return async (_dispatch, getState, { api, platform }) => {
+  return async (dispatch, getState, { api, platform }) => {
     const config = await api.getConfig();
+    dispatch(bankConfigReceived(config));
     const grant = await requestAuthorizationGrant(platform, config.signIn);
     if (grant === null) {
       return null;

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { BankConfig } from '../../core/api/types';
 import type { CredentialsSnapshot } from '../../core/auth/credentials';
 
 export interface PassedCheck {
@@ -15,6 +16,8 @@ interface AuthState {
   isPinSetupAllowed: boolean;
   /** A PIN or biometric check is void if this changes while it runs. */
   revocationCount: number;
+  /** Fetched for a sign-in, so it is known before the first sync. */
+  bankConfig: BankConfig | null;
 }
 
 const initialState: AuthState = {
@@ -22,6 +25,7 @@ const initialState: AuthState = {
   lastCheck: null,
   isPinSetupAllowed: false,
   revocationCount: 0,
+  bankConfig: null,
 };
 
 export const authSlice = createSlice({
@@ -30,6 +34,9 @@ export const authSlice = createSlice({
   reducers: {
     credentialsChanged(state, { payload }: PayloadAction<CredentialsSnapshot | null>) {
       state.credentials = payload;
+    },
+    bankConfigReceived(state, { payload }: PayloadAction<BankConfig>) {
+      state.bankConfig = payload;
     },
     pinSetupAllowed(state) {
       state.isPinSetupAllowed = true;
@@ -50,6 +57,7 @@ export const authSlice = createSlice({
 
 export const {
   credentialsChanged,
+  bankConfigReceived,
   pinSetupAllowed,
   checkPassed,
   appLocked,

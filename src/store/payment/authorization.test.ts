@@ -22,7 +22,7 @@ async function startAtTapAgain() {
   await app.tap(LARGE_SALE);
   app.phone.update({ isLocked: false });
   await app.dispatch(verifyPin(TEST_PIN));
-  app.dispatch(confirmTap());
+  app.dispatch(confirmTap({ ...LARGE_SALE, currency: 'EUR' }));
   return app;
 }
 

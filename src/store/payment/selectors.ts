@@ -20,6 +20,9 @@ export const selectPreAuth = (state: RootState): PreAuth | null => state.payment
 export const selectTapFlow = (state: RootState): TapFlow | null =>
   state.payment.latestTap?.flow ?? null;
 
+export const selectTapFlowStartMs = (state: RootState): number | undefined =>
+  state.payment.latestTap?.startElapsedMs;
+
 export const selectNextPaymentCardId = (state: RootState): string | null =>
   state.payment.nextPaymentCardId;
 
@@ -35,6 +38,7 @@ export function selectPayingCard(state: RootState): WalletCard | null {
 export type TapReadiness =
   | 'ready'
   | 'noCard'
+  | 'cardRemoved'
   | 'nfcOff'
   | 'cardProvisioning'
   | 'cardSuspended'
@@ -48,7 +52,7 @@ export type TapReadiness =
 export function selectTapReadiness(state: RootState): TapReadiness {
   const card = selectPayingCard(state);
   if (card === null) {
-    return 'noCard';
+    return selectNextPaymentCardId(state) === null ? 'noCard' : 'cardRemoved';
   }
   const { isNfcOn, walletSetup } = state.device;
   const keyCount = selectKeyCount(state, card.id);

@@ -28,7 +28,7 @@ export function showTapFlow(flow: TapFlow): AppThunk {
   };
 }
 
-/** Closing "Tap again" also withdraws the authorization given for that tap. */
+/** Also withdraws an authorization that was given for one tap. */
 export function dismissTapFlow(): AppThunk {
   return (dispatch, getState) => {
     const flow = selectTapFlow(getState());
@@ -37,7 +37,7 @@ export function dismissTapFlow(): AppThunk {
     }
     dispatch(tapFlowChanged(null));
     dispatch(cancelTapNotice());
-    if (flow.step === 'tapAgain') {
+    if (flow.step === 'tapAgain' || selectPreAuth(getState())?.scope) {
       dispatch(cancelConfirmation());
     }
   };
@@ -104,12 +104,15 @@ export function confirmNextPayment(): AppThunk {
   return grantPreAuth(null);
 }
 
-/** Authorizes the amount and currency of the tap that requested the PIN. */
-export function confirmTap(): AppThunk {
+/** Authorizes the amount and currency that the prompt showed, unless a later tap has others. */
+export function confirmTap({ amountMinor, currency }: PreAuthScope): AppThunk {
   return (dispatch, getState) => {
     const flow = selectTapFlow(getState());
-    if (flow?.step === 'enterPin') {
-      const { amountMinor, currency } = flow.request.payment;
+    if (
+      flow?.step === 'enterPin' &&
+      flow.request.payment.amountMinor === amountMinor &&
+      flow.request.payment.currency === currency
+    ) {
       dispatch(grantPreAuth({ amountMinor, currency }));
       dispatch(showTapFlow({ step: 'tapAgain', request: flow.request }));
       dispatch(cancelTapNotice());
