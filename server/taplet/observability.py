@@ -20,7 +20,7 @@ _SECRET_PATTERN = re.compile(
     eyJ[\w-]+\.[\w-]+\.[\w-]*                       # JWT
     | gAAAAA[\w=-]+                                 # encrypted payment key
     | [0-9A-Fa-f]{32,}                              # key or chip data
-    | [0-9]{13,}                                    # token number or card number
+    | (?<!\d)(?<!\d\.)\d{13,}                       # token or card number, but no fraction
     """,
     re.VERBOSE,
 )

@@ -32,10 +32,14 @@ def test_openapi_file_is_current():
 def test_generated_requests_get_documented_responses(
     processes, bank, phone, card, support, tmp_path
 ):
-    bank.authorize_payment(card.build_payment())
+    authorization = bank.authorize_payment(card.build_payment())
     # Real ids take requests past the ownership checks. Removals get generated ids, because
     # removing the device would turn the rest of the run into 401 responses.
     (tmp_path / "schemathesis.toml").write_text(f"""
+        warnings.fail-on = ["missing_auth"]
+        phases.coverage.extra-data-sources.responses = false
+        phases.fuzzing.extra-data-sources.responses = false
+
         [auth.openapi]
         DeviceSession.bearer = "{phone.session["sessionToken"]}"
         AgentSession.bearer = "{support.access_token}"
@@ -43,7 +47,13 @@ def test_generated_requests_get_documented_responses(
 
         [[operations]]
         exclude-method = "DELETE"
-        parameters = {{ "path.device_id" = "{phone.id}", "path.wallet_card_id" = "{card.id}" }}
+
+        [operations.parameters]
+        "path.device_id" = "{phone.id}"
+        "path.wallet_card_id" = "{card.id}"
+        "path.authorization_id" = "{authorization["id"]}"
+        "body.walletCardId" = "{card.id}"
+        "body.cardId" = "{bank.create_card()}"
     """)
     options = [
         f"--url={processes.start_api().base_url}",

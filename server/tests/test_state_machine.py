@@ -62,6 +62,7 @@ class WalletMachine(RuleBasedStateMachine):
         self.lock_number = 0
         self.is_locked = False
         self.transaction_statuses = {}
+        self.all_payments = []
 
     def is_active(self, model):
         return model in self.wallet and model.user_status == model.issuer_status == "active"
@@ -157,7 +158,9 @@ class WalletMachine(RuleBasedStateMachine):
     def use_key(self, model, key):
         model.last_used_atc = key["atc"]
         request = model.card.build_payment(key) | {"reference": str(uuid4())}
-        return PaymentModel(model, key["atc"], request)
+        payment = PaymentModel(model, key["atc"], request)
+        self.all_payments.append(payment)
+        return payment
 
     @rule(payment=payments)
     def deliver_payment(self, payment):
@@ -199,6 +202,16 @@ class WalletMachine(RuleBasedStateMachine):
         ]
         history = [(entry["id"], entry["status"]) for entry in reversed(state["transactions"])]
         assert history == list(self.transaction_statuses.items())[-50:]
+
+    def teardown(self):
+        """Deliver the payments still in transit to an active wallet, where only keys decide."""
+        self.unlock_device()
+        for model in self.wallet:
+            self.set_issuer_status(model, "active")
+            self.set_user_status(model, "active")
+        for payment in self.all_payments:
+            if payment.first_answer is None:
+                self.deliver_payment(payment)
 
 
 @pytest.mark.environment(PROVISIONING_RATE_LIMIT="1000/second", REFILL_RATE_LIMIT="1000/second")
