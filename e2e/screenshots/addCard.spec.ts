@@ -11,7 +11,7 @@ const REFUSALS: [name: string, code: ErrorCode, expectedText: string][] = [
   ['wallet-full', 'card_limit_reached', 'This wallet is full'],
   ['suspended', 'card_suspended_by_issuer', 'Your bank has suspended this card'],
   ['terms-outdated', 'terms_outdated', 'The wallet terms have changed'],
-  ['by-bank', 'provisioning_refused', 'Your bank refused to add this card'],
+  ['by-bank', 'provisioning_refused', 'Your bank couldn’t add this card'],
   ['not-found', 'not_found', 'no longer available'],
   ['rate-limited', 'rate_limited', 'Too many attempts'],
 ];

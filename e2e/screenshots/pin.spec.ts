@@ -3,7 +3,7 @@ import { createCustomer, test } from './support/fixtures';
 test('a customer chooses a PIN', async ({ preview, captureState }) => {
   const { app } = preview;
   await preview.signIn(await createCustomer());
-  await captureState('set-pin', 'Choose a new PIN');
+  await captureState('set-pin', 'Choose your app PIN');
 
   await app.enterPin('123456');
   await captureState('set-pin-weak', 'too easy to guess');

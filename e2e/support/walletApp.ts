@@ -61,7 +61,7 @@ export class WalletApp {
   }
 
   async setPin({ pin = PIN, useBiometrics = false }: PinOptions = {}): Promise<void> {
-    await expect(this.getHeading('Choose a new PIN')).toBeVisible();
+    await expect(this.getHeading('Choose your app PIN')).toBeVisible();
     if (useBiometrics) {
       await this.frame.getByRole('switch', { name: 'Use biometrics' }).check();
     }

@@ -6,8 +6,9 @@ import type { ReactNode } from 'react';
 
 import { useTheme } from '../hooks/useTheme';
 import type { ColorName } from '../styles/theme';
+import { FaceIcon } from './FaceIcon';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = MaterialDesignIconsIconName | 'face';
 
 interface IconProps {
   name: IconName;
@@ -18,5 +19,8 @@ interface IconProps {
 /** Decorative: the label belongs to the control or text beside it. */
 export function Icon({ name, size = 24, color = 'foreground' }: IconProps): ReactNode {
   const { colors } = useTheme();
+  if (name === 'face') {
+    return <FaceIcon size={size} color={colors[color]} />;
+  }
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,6 +38,9 @@ export function Screen({ children, header, footer, onRefresh }: ScreenProps): Re
   const { colors } = useTheme();
   const { hasLargeText } = useLayout();
   const [handleRefresh, isRefreshing] = useAction(() => onRefresh?.());
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
 
   return (
     <ScreenFrame>
@@ -45,6 +48,8 @@ export function Screen({ children, header, footer, onRefresh }: ScreenProps): Re
       <ScrollView
         contentContainerClassName={clsx('grow gap-3 px-4 pb-4', header ? 'pt-1' : 'pt-4')}
         tabIndex={0}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         alwaysBounceVertical={onRefresh !== undefined}
         refreshControl={
           onRefresh && (
@@ -61,7 +66,16 @@ export function Screen({ children, header, footer, onRefresh }: ScreenProps): Re
         {children}
         {hasLargeText && footer}
       </ScrollView>
-      {!hasLargeText && footer && <View className="gap-3 px-4 pb-4 pt-2">{footer}</View>}
+      {!hasLargeText && footer && (
+        <View
+          className={clsx(
+            'gap-3 border-t px-4 pb-4 pt-2',
+            isOverflowing ? 'border-border' : 'border-background',
+          )}
+        >
+          {footer}
+        </View>
+      )}
     </ScreenFrame>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
+import { joinLastWords } from '../i18n/lineBreaks';
 import type { Tone } from '../styles/theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -39,12 +40,8 @@ export function StatusMessage({
     <View className={clsx('grow justify-center', isCompact ? 'gap-4 pt-2' : 'gap-6 py-6')}>
       <View className="items-center">{illustration}</View>
       <View className={clsx('gap-2', !hasLargeText && 'px-4')}>
-        <Text
-          role="heading"
-          variant={isCompact ? 'heading' : 'title'}
-          className={clsx('text-center', !hasLargeText && 'px-3')}
-        >
-          {title}
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} className="text-center">
+          {hasLargeText ? title : joinLastWords(title)}
         </Text>
         <Text
           variant={isCompact ? 'small' : 'body'}

@@ -22,6 +22,7 @@ export function SwitchRow({
       className={clsx(
         'w-12 items-start rounded-full p-[3px]',
         isChecked ? 'bg-accent' : 'bg-border',
+        props.isDisabled ? 'opacity-40' : 'opacity-100',
       )}
     >
       <Animated.View style={thumbStyle}>

@@ -7,8 +7,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-// Clears two footer buttons, or one above the tab bar.
-const BOTTOM_OFFSET = 144;
+const TOP_MARGIN = 4;
 
 function ToastMessage({ message, isError }: { message: string; isError: boolean }): ReactNode {
   useAnnouncement(message);
@@ -16,7 +15,7 @@ function ToastMessage({ message, isError }: { message: string; isError: boolean 
     <View
       accessible
       role="alert"
-      className="pointer-events-none max-w-[90%] flex-row items-center gap-2.5 rounded-panel bg-foreground px-4 py-3.5"
+      className="pointer-events-none mx-4 flex-row items-center gap-2.5 self-stretch rounded-panel bg-foreground px-4 py-3.5"
     >
       <Icon name={isError ? 'alert-circle' : 'check-circle'} size={20} color="background" />
       <Text variant="smallBold" color="background" className="shrink">
@@ -35,7 +34,5 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
-  );
+  return <Toast config={TOAST_CONFIG} position="top" topOffset={insets.top + TOP_MARGIN} />;
 }

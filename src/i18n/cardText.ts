@@ -13,29 +13,26 @@ export function formatMaskedCard(t: TFunction, { network, last4 }: PaymentCard):
   return t('card.maskedName', { network: t(`card.network.${network}`), last4 });
 }
 
-export function listCardBadges(
+export function getCardBadge(
   t: TFunction,
   card: WalletCard,
   nextPaymentCardId: string | null,
-): string[] {
-  const badges: string[] = [];
-  if (card.isDefault) {
-    badges.push(t('card.default'));
-  } else if (card.id === nextPaymentCardId) {
-    badges.push(t('card.nextPayment'));
-  }
+): string | undefined {
   if (card.status !== 'active') {
-    badges.push(t(`card.status.${card.status}`));
+    return t(`card.status.${card.status}`);
   }
-  return badges;
+  if (card.isDefault) {
+    return t('card.default');
+  }
+  return card.id === nextPaymentCardId ? t('card.nextPayment') : undefined;
 }
 
 /** Returns a card's accessible name, for example "Visa 4821, Personal debit, Default". */
 export function describeCard(
   t: TFunction,
   card: EligibleCard | WalletCard,
-  badges: string[],
+  badge?: string,
 ): string {
   const product = t(`card.product.${card.kind}.${card.funding}`);
-  return [formatCardName(t, card), product, ...badges].join(', ');
+  return [formatCardName(t, card), product, badge].filter(Boolean).join(', ');
 }

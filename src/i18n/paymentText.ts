@@ -10,6 +10,7 @@ import type {
 import type { NoticeText } from '../platform/types';
 import { formatAmount, formatLimit } from './amountText';
 import { formatCardName } from './cardText';
+import type { payment as paymentTexts } from './en/payment';
 
 /** For example "€4.20 at Corner Bakery". */
 export function summarizePayment(t: TFunction, payment: PaymentDetails): string {
@@ -60,31 +61,37 @@ export function describeRequestReason(
   return t(`payment.requestReason.${reason}`);
 }
 
-function describeBankDecline(t: TFunction, declineReason: string | null): string {
+function getBankDeclineKey(declineReason: string | null): keyof typeof paymentTexts.bankDecline {
   switch (declineReason) {
     case 'insufficient_funds':
-      return t('payment.bankDecline.insufficientFunds');
+      return 'insufficientFunds';
     case 'limit_exceeded':
-      return t('payment.bankDecline.limitExceeded');
+      return 'limitExceeded';
     case 'suspected_fraud':
-      return t('payment.bankDecline.suspectedFraud');
+      return 'suspectedFraud';
     case 'card_inactive':
     case 'wallet_card_inactive':
-      return t('payment.bankDecline.cardInactive');
+      return 'cardInactive';
     case 'device_inactive':
-      return t('payment.bankDecline.deviceInactive');
+      return 'deviceInactive';
     case 'key_expired':
     case 'key_revoked':
-      return t('payment.bankDecline.cardOutdated');
+      return 'cardOutdated';
     case 'invalid_chip_data':
     case 'invalid_cryptogram':
     case 'key_already_used':
     case 'transaction_mismatch':
     case 'verification_mismatch':
-      return t('payment.bankDecline.notVerified');
+      return 'notVerified';
     default:
-      return t('payment.bankDecline.other');
+      return 'other';
   }
+}
+
+/** True if the explanation of `entry` asks the user to call support. */
+export function refersToSupport({ status, declineReason }: HistoryEntry): boolean {
+  const key = getBankDeclineKey(declineReason);
+  return status === 'declined' && (key === 'suspectedFraud' || key === 'other');
 }
 
 /** Returns a sentence that explains `entry.status`. */
@@ -97,7 +104,7 @@ export function describePaymentStatus(
     case 'approved':
       return t(`payment.notice.approved.${entry.type}`, { card: formatCardName(t, entry.card) });
     case 'declined':
-      return describeBankDecline(t, entry.declineReason);
+      return t(`payment.bankDecline.${getBankDeclineKey(entry.declineReason)}`);
     case 'initiated':
       return t(`payment.statusDetail.${isOnline ? 'initiated' : 'initiatedOffline'}`);
     case 'reversed':

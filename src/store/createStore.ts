@@ -54,7 +54,10 @@ export function createStore(platform: PlatformAdapters, i18n: I18n): AppStore {
   const store: AppStore = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }).concat(queryCache.middleware),
+      // Immer freezes the state, so the slow check for mutations would find nothing more.
+      getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false }).concat(
+        queryCache.middleware,
+      ),
   });
   return store;
 }

@@ -16,10 +16,10 @@ const MAX_FONT_SCALE = 1.2;
 interface CardArtProps {
   /** An illustration may omit `last4` and `network`. */
   card: CardProduct & Partial<Pick<WalletCard, 'last4' | 'network'>>;
-  badges?: string[];
+  badge?: string;
 }
 
-export function CardArt({ card, badges = [] }: CardArtProps): ReactNode {
+export function CardArt({ card, badge }: CardArtProps): ReactNode {
   const { t } = useTranslation();
   const color = getCardDesign(card).textColor;
   const isDark = color === 'on-dark';
@@ -40,22 +40,19 @@ export function CardArt({ card, badges = [] }: CardArtProps): ReactNode {
           >
             {t(`card.product.${card.kind}.${card.funding}`)}
           </Text>
-          <View className="items-end gap-1.5">
-            {badges.map((badge) => (
-              <View
-                key={badge}
-                className={clsx('rounded-full px-2.5 py-1', isDark ? 'bg-on-dark' : 'bg-on-accent')}
+          {badge !== undefined && (
+            <View
+              className={clsx('rounded-full px-2.5 py-1', isDark ? 'bg-on-dark' : 'bg-on-accent')}
+            >
+              <Text
+                variant="captionBold"
+                color={isDark ? 'on-accent' : 'on-dark'}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
-                <Text
-                  variant="captionBold"
-                  color={isDark ? 'on-accent' : 'on-dark'}
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                >
-                  {badge}
-                </Text>
-              </View>
-            ))}
-          </View>
+                {badge}
+              </Text>
+            </View>
+          )}
         </View>
         <View className="h-8 flex-row items-center justify-between">
           <Text

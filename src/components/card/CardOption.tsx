@@ -26,7 +26,7 @@ export function CardOption({
   const { last4, expiry } = card;
   return (
     <RadioRow
-      label={describeCard(t, card, disabledBadge ? [disabledBadge.label] : [])}
+      label={describeCard(t, card, disabledBadge?.label)}
       title={t(`card.networkProduct.${card.funding}`, {
         network: t(`card.network.${card.network}`),
       })}

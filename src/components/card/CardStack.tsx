@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLayout } from '../../hooks/useLayout';
 import { ScaledCardArt } from './ScaledCardArt';
 
 /** A decorative illustration of two overlapping cards. */
-export function CardStack(): ReactNode {
-  const { isCompact } = useLayout();
-  const cardWidth = isCompact ? 184 : 284;
+export function CardStack({ cardWidth }: { cardWidth: number }): ReactNode {
   return (
     <View
       aria-hidden

@@ -12,7 +12,7 @@ export function FeaturedCard({ card }: { card: EligibleCard | WalletCard }): Rea
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   return (
-    <View accessible role="img" aria-label={describeCard(t, card, [])} className="self-center">
+    <View accessible role="img" aria-label={describeCard(t, card)} className="self-center">
       <ScaledCardArt card={card} width={isCompact ? 224 : 320} />
     </View>
   );

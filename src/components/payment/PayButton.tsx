@@ -8,7 +8,7 @@ import { startPresentment } from '../../store/payment/thunks';
 import { Button } from '../Button';
 
 /** Opens the iOS payment sheet. Android always listens for a terminal, so it has no button. */
-export function PayButton({ isDisabled }: { isDisabled?: boolean }): ReactNode {
+export function PayButton(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { os } = usePlatform();
@@ -25,12 +25,5 @@ export function PayButton({ isDisabled }: { isDisabled?: boolean }): ReactNode {
     }
   }
 
-  return (
-    <Button
-      icon="contactless-payment"
-      label={t('pay.action')}
-      isDisabled={isDisabled}
-      onPress={handlePress}
-    />
-  );
+  return <Button icon="contactless-payment" label={t('pay.action')} onPress={handlePress} />;
 }

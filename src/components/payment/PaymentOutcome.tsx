@@ -10,6 +10,7 @@ import { TONE_COLORS, TONE_SURFACE_CLASSES } from '../../styles/theme';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
 import { ScaleIn } from '../ScaleIn';
+import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { Amount } from './Amount';
 import { STATUS_APPEARANCE } from './statusAppearance';
@@ -18,6 +19,8 @@ interface PaymentOutcomeProps {
   status: HistoryEntry['status'];
   payment: PaymentDetails | null;
   explanation: string | null;
+  /** Shows progress in place of a warning. */
+  isPending?: boolean;
   children?: ReactNode;
 }
 
@@ -25,6 +28,7 @@ export function PaymentOutcome({
   status,
   payment,
   explanation,
+  isPending = false,
   children,
 }: PaymentOutcomeProps): ReactNode {
   const { t } = useTranslation();
@@ -34,18 +38,23 @@ export function PaymentOutcome({
   // On iOS, a second announcement would interrupt the first.
   useAnnouncement(explanation === null ? title : `${title}. ${explanation}`);
 
+  // Not centered, so that the amount stays where it is when the result arrives.
   return (
-    <View className={clsx('grow justify-center', isCompact ? 'gap-3' : 'gap-6')}>
+    <View className={isCompact ? 'gap-3' : 'gap-6 pt-14'}>
       <View className={clsx('items-center', isCompact ? 'gap-0.5' : 'gap-2')}>
         <ScaleIn key={status}>
           <View
             className={clsx(
               'mb-2 items-center justify-center rounded-full',
               isCompact ? 'h-14 w-14' : 'h-24 w-24',
-              TONE_SURFACE_CLASSES[tone],
+              TONE_SURFACE_CLASSES[isPending ? 'neutral' : tone],
             )}
           >
-            <Icon name={icon} size={isCompact ? 32 : 52} color={TONE_COLORS[tone]} />
+            {isPending ? (
+              <Spinner size={isCompact ? 'small' : 'large'} />
+            ) : (
+              <Icon name={icon} size={isCompact ? 32 : 52} color={TONE_COLORS[tone]} />
+            )}
           </View>
         </ScaleIn>
         <Text role="heading" variant="heading" className="text-center">
@@ -59,7 +68,7 @@ export function PaymentOutcome({
         ) : null}
       </View>
       <View className="gap-3">
-        {explanation !== null && (
+        {explanation !== null && !isPending && (
           <Banner
             tone={tone}
             icon="information-outline"
@@ -68,6 +77,11 @@ export function PaymentOutcome({
           />
         )}
         {children}
+        {isPending && (
+          <Text variant="small" color="foreground-muted" className="px-4 text-center">
+            {explanation}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -12,15 +12,27 @@ import { Panel } from '../Panel';
 import { ValueRow } from '../ValueRow';
 import { PaymentOutcome } from './PaymentOutcome';
 
-export function PaymentReceipt({ entry }: { entry: HistoryEntry }): ReactNode {
+interface PaymentReceiptProps {
+  entry: HistoryEntry;
+  /** The tap has just ended, so the bank's result is expected at any moment. */
+  isLive?: boolean;
+}
+
+export function PaymentReceipt({ entry, isLive = false }: PaymentReceiptProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const isOnline = useAppSelector(selectIsOnline);
+  const isPending = isLive && isOnline && entry.status === 'initiated';
   const explanation =
     entry.status === 'approved' ? null : describePaymentStatus(t, entry, isOnline);
 
   return (
-    <PaymentOutcome status={entry.status} payment={entry} explanation={explanation}>
+    <PaymentOutcome
+      status={entry.status}
+      payment={entry}
+      explanation={explanation}
+      isPending={isPending}
+    >
       <Panel>
         <ValueRow label={t('receipt.card')} value={formatMaskedCard(t, entry.card)} />
         <ValueRow

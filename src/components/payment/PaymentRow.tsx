@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
 import { formatSignedAmount } from '../../i18n/amountText';
 import { formatCardName } from '../../i18n/cardText';
-import { joinPhrases } from '../../i18n/joinPhrases';
+import { joinPhrases } from '../../i18n/lineBreaks';
 import { TONE_COLORS } from '../../styles/theme';
 import { IconTile } from '../IconTile';
 import { PressableRow } from '../Row';
@@ -44,12 +44,12 @@ export function PaymentRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, isCompact } = useLayout();
   const title = entry.merchantName ?? t(`payment.unknownMerchant.${entry.type}`);
   const amount = formatSignedAmount(t, entry);
   const status = t(`payment.status.${entry.status}`);
   const isVoid = entry.status === 'declined' || entry.status === 'reversed';
-  const isStacked = hasLargeText || amount.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isStacked = hasLargeText || (isCompact && amount.length > MAX_INLINE_AMOUNT_LENGTH);
   const details = [
     timeLabel,
     formatCardName(t, entry.card),

@@ -5,12 +5,13 @@ import { isWeakPin, PIN_LENGTH } from '../../core/auth/pinPolicy';
 import { PinEntry } from './PinEntry';
 
 interface NewPinFormProps {
+  title: string;
   footer?: ReactNode;
   onSubmit: (pin: string) => Promise<unknown>;
 }
 
 /** Asks for a new PIN twice. */
-export function NewPinForm({ footer, onSubmit }: NewPinFormProps): ReactNode {
+export function NewPinForm({ title, footer, onSubmit }: NewPinFormProps): ReactNode {
   const { t } = useTranslation();
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [failure, setFailure] = useState<'weak' | 'mismatch' | null>(null);
@@ -35,7 +36,7 @@ export function NewPinForm({ footer, onSubmit }: NewPinFormProps): ReactNode {
   if (firstPin === null) {
     return (
       <PinEntry
-        title={t('pin.choose')}
+        title={title}
         hint={t('pin.chooseHint', { length: PIN_LENGTH })}
         errorMessage={failure && t(`pin.${failure}`)}
         footer={footer}

@@ -29,7 +29,8 @@ export interface PaymentCard {
 }
 
 /** Why a wallet that has a card must not pay with it. */
-export type PaymentBlockReason = 'deviceCheckFailed' | 'walletLocked' | 'cardSuspended';
+export type PaymentBlockReason =
+  'deviceCheckFailed' | 'sessionEnded' | 'walletLocked' | 'cardSuspended';
 
 /** What the engine needs from the rest of the wallet. */
 export interface PaymentContext {

@@ -10,7 +10,7 @@ export const card = {
   default: 'Default',
   nextPayment: 'Next payment',
   shortName: '{{network}} {{last4}}',
-  maskedName: '{{network}} •••• {{last4}}',
+  maskedName: '{{network}} ••••\u00A0{{last4}}',
   maskedNumber: '•••• {{last4}}',
   numberAndExpiry: '•••• {{last4}} · {{expiry}}',
 } as const;

@@ -37,7 +37,10 @@ export const failure = {
       title: 'You have Taplet on too many phones',
       body: 'Remove it from one of them, or call support.',
     },
-    not_found: { title: 'This is no longer available', body: 'Your bank may have removed it.' },
+    not_found: {
+      title: 'This card is no longer available',
+      body: 'Your bank may have removed it.',
+    },
     card_not_eligible: {
       title: 'This card is not eligible',
       body: 'Your bank doesn’t offer phone payments with this card.',
@@ -60,7 +63,7 @@ export const failure = {
       body: 'Read and accept the new terms to add your card.',
     },
     provisioning_refused: {
-      title: 'Your bank refused to add this card',
+      title: 'Your bank couldn’t add this card',
       body: 'Choose another card, or call support to find out why.',
     },
   },

@@ -20,7 +20,7 @@ export const security = {
     quick: { title: 'Pay quickly', hint: 'Small payments need no PIN' },
     secure: { title: 'Pay securely', hint: 'PIN or biometrics for every payment' },
   },
-  limits: 'Up to {{amount}} · {{total}} in total',
+  limits: '{{amount}} each · {{total}} total',
   largerPayments: 'Larger payments',
   abroadFootnote: 'Abroad, the terminal may use different limits.',
   unlockSection: 'Unlocking the app',
@@ -32,10 +32,11 @@ export const security = {
 export const devices = {
   title: 'Devices',
   introduction: 'Each phone has its own cards and PIN.',
-  footnote: 'Lost a phone? Call support to have it removed.',
+  lostPhone: 'Lost a phone? Support can remove it',
   offline: 'Connect to the internet to see your devices.',
   thisPhone: 'This phone',
   locked: 'Locked',
+  summary_zero: 'No cards\nLast used: {{lastUsed}}',
   summary_one: '{{count}} card\nLast used: {{lastUsed}}',
   summary_other: '{{count}} cards\nLast used: {{lastUsed}}',
   removal: {

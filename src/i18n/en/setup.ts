@@ -65,7 +65,8 @@ export const signIn = {
 
 export const pin = {
   enter: 'Enter your app PIN',
-  choose: 'Choose a new PIN',
+  choose: 'Choose your app PIN',
+  chooseNew: 'Choose a new PIN',
   chooseHint: 'You’ll use these {{length}} digits to open Taplet and confirm larger payments.',
   repeat: 'Confirm your PIN',
   repeatHint: 'Enter the same {{length}} digits again.',

@@ -128,6 +128,18 @@ describe('provisioning', () => {
     expect(screen.getByRole('heading', { name: 'This is taking too long' })).toBeOnTheScreen();
   });
 
+  it('replaces the timeout message when the bank finishes late', async () => {
+    const app = await renderAddCard();
+    app.server.state.newCardStatus = 'provisioning';
+    await submitCard();
+    await app.advanceTime(30_000);
+    app.server.state.walletCards[0].status = 'active';
+
+    await runAndRender(() => app.server.publishChange());
+
+    expect(screen.getByRole('heading', { name: 'Card added' })).toBeOnTheScreen();
+  });
+
   it.each(['noResponse', 'lostResponse'])('succeeds on a retry after %s', async (fault) => {
     const app = await renderAddCard({ provisioningFault: fault });
     await submitCard();
@@ -143,7 +155,7 @@ describe('provisioning', () => {
     ['card_not_eligible', 'This card is not eligible', 'Choose another card'],
     ['card_already_in_wallet', 'This card is already in this wallet', 'Choose another card'],
     ['card_suspended_by_issuer', 'Your bank has suspended this card', 'Call support'],
-    ['provisioning_refused', 'Your bank refused to add this card', 'Call support'],
+    ['provisioning_refused', 'Your bank couldn’t add this card', 'Call support'],
     ['card_limit_reached', 'This wallet is full', 'Back to wallet'],
     ['terms_outdated', 'The wallet terms have changed', 'Review and try again'],
   ])('explains %s and offers an action', async (code, title, action) => {
@@ -173,7 +185,7 @@ describe('provisioning', () => {
     server.state.walletCards = [];
     await runAndRender(server.publishChange);
 
-    expect(screen.getByText(/Your bank refused to add this card/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your bank couldn’t add this card/)).toBeOnTheScreen();
   });
 });
 

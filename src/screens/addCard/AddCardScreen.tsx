@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailureScreen } from '../../components/FailureScreen';
@@ -8,11 +8,12 @@ import { Skeleton } from '../../components/Skeleton';
 import type { ApiFailure, EligibleCard } from '../../core/api/types';
 import { useAction } from '../../hooks/useAction';
 import { usePlatform } from '../../hooks/useAppContext';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useToast } from '../../hooks/useToast';
 import { summarizeFailure } from '../../i18n/failureText';
 import type { ScreenProps } from '../../routes/types';
 import { addCard } from '../../store/account/cardThunks';
+import { selectIsCardPayable } from '../../store/payment/selectors';
 import { useGetEligibleCardsQuery, useGetTermsQuery } from '../../store/queries';
 import { CardSelection } from './CardSelection';
 import { ProvisioningFailure, ProvisioningProgress } from './Provisioning';
@@ -48,6 +49,17 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>): ReactNode
       }
     },
   );
+
+  // The bank can finish after the timeout, while its message is still on screen.
+  const timedOutCardId = attempt?.failure === 'timeout' ? attempt.card.id : null;
+  const lateCardId = useAppSelector((state) =>
+    timedOutCardId !== null && selectIsCardPayable(state, timedOutCardId) ? timedOutCardId : null,
+  );
+  useEffect(() => {
+    if (lateCardId !== null) {
+      navigation.replace('CardAdded', { cardId: lateCardId });
+    }
+  }, [lateCardId, navigation]);
 
   async function reloadCards(): Promise<void> {
     setAttempt(null);

@@ -11,6 +11,7 @@ import { StatusIcon, StatusMessage } from '../../components/StatusMessage';
 import { SupportButton } from '../../components/SupportButton';
 import { Text } from '../../components/Text';
 import type { EligibleCard, Terms } from '../../core/api/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { TermsCheckbox } from './TermsCheckbox';
 
 const CARD_KINDS = ['personal', 'business'] as const;
@@ -23,6 +24,7 @@ interface CardSelectionProps {
 
 export function CardSelection({ cards, terms, onSubmit }: CardSelectionProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [selectedCard, setSelectedCard] = useState(cards.find((card) => !card.isInWallet));
   const [areTermsAccepted, setAreTermsAccepted] = useState(false);
   const header = <BackHeader title={t('addCard.title')} />;
@@ -43,7 +45,7 @@ export function CardSelection({ cards, terms, onSubmit }: CardSelectionProps): R
     kind,
     cards: cards.filter((card) => card.kind === kind),
   })).filter((group) => group.cards.length > 0);
-  const footer = selectedCard && (
+  const footer = selectedCard ? (
     <>
       <TermsCheckbox terms={terms} isChecked={areTermsAccepted} onChange={setAreTermsAccepted} />
       <Button
@@ -52,6 +54,8 @@ export function CardSelection({ cards, terms, onSubmit }: CardSelectionProps): R
         onPress={() => onSubmit(selectedCard, terms.version)}
       />
     </>
+  ) : (
+    <Button label={t('addCard.backToWallet')} onPress={() => navigation.goBack()} />
   );
 
   return (

@@ -17,7 +17,7 @@ export function CardWithStatus({ card, isAdded }: CardWithStatusProps): ReactNod
   return (
     <View className="w-full items-center">
       <FeaturedCard card={card} />
-      <View className="-mt-5 rounded-full bg-background p-1.5">
+      <View className="-mt-3 rounded-full bg-background p-1.5">
         <ScaleIn>
           <View
             className={clsx(

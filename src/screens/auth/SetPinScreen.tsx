@@ -31,6 +31,7 @@ export function SetPinScreen(): ReactNode {
   return (
     <Screen header={<BrandHeader />}>
       <NewPinForm
+        title={t('pin.choose')}
         footer={biometricsSwitch}
         onSubmit={(pin) => dispatch(setInitialPin(pin, { useBiometrics: isBiometricsChecked }))}
       />

@@ -53,6 +53,7 @@ export function SignInScreen(): ReactNode {
   }
 
   const banner = renderBanner();
+  const compactCardWidth = banner ? 120 : 184;
   return (
     <Screen
       header={<BrandHeader />}
@@ -71,7 +72,7 @@ export function SignInScreen(): ReactNode {
       }
     >
       <View className="grow-[2] justify-center py-2">
-        {!(isCompact && banner) && <CardStack />}
+        <CardStack cardWidth={isCompact ? compactCardWidth : 284} />
       </View>
       <View className="grow gap-2">
         <Text role="heading" variant={isCompact ? 'title' : 'amount'}>

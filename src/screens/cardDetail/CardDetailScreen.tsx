@@ -14,7 +14,7 @@ import { ValueRow } from '../../components/ValueRow';
 import { MAX_KEY_COUNT } from '../../core/payment/constants';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
-import { describeCard, listCardBadges } from '../../i18n/cardText';
+import { describeCard, getCardBadge } from '../../i18n/cardText';
 import type { ScreenProps } from '../../routes/types';
 import { selectWalletCard } from '../../store/account/selectors';
 import { selectKeyCount, selectNextPaymentCardId } from '../../store/payment/selectors';
@@ -61,12 +61,12 @@ export function CardDetailScreen({ navigation, route }: ScreenProps<'CardDetail'
     );
   };
 
-  const badges = listCardBadges(t, card, nextPaymentCardId);
+  const badge = getCardBadge(t, card, nextPaymentCardId);
   const suspension = card.issuerStatus === 'active' ? 'byUser' : card.issuerStatus;
   return (
     <Screen header={<BackHeader title={t('cardDetail.title')} />} footer={renderFooter()}>
-      <View accessible role="img" aria-label={describeCard(t, card, badges)}>
-        <CardArt card={card} badges={badges} />
+      <View accessible role="img" aria-label={describeCard(t, card, badge)}>
+        <CardArt card={card} badge={badge} />
       </View>
       {card.status === 'suspended' && (
         <Banner icon="pause-circle-outline" message={t(`cardDetail.suspension.${suspension}`)} />

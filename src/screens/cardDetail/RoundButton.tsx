@@ -39,13 +39,10 @@ export function RoundButton({
           className={clsx(
             'h-12 w-12 items-center justify-center rounded-full',
             TONE_SURFACE_CLASSES[tone],
+            isDisabled ? 'opacity-40' : 'opacity-100',
           )}
         >
-          {isPending ? (
-            <Spinner />
-          ) : (
-            <Icon name={icon} color={isDisabled ? 'foreground-muted' : TONE_COLORS[tone]} />
-          )}
+          {isPending ? <Spinner /> : <Icon name={icon} color={TONE_COLORS[tone]} />}
         </View>
         <Text
           variant="captionBold"

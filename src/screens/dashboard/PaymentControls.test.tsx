@@ -43,12 +43,12 @@ describe('Confirm payment', () => {
     expect(app.hapticEffects).toEqual(['success']);
   });
 
-  it('is disabled while a tap would fail', async () => {
+  it('is not offered while a tap would fail', async () => {
     const app = await renderEnrolledApp();
 
     await app.updatePhone({ isNfcOn: false });
 
-    expect(screen.getByRole('button', { name: 'Confirm payment' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Confirm payment' })).not.toBeOnTheScreen();
   });
 
   it('is hidden in secure mode', async () => {

@@ -39,7 +39,7 @@ export function PaymentControls(): ReactNode {
       ) : (
         <ReadinessPanel readiness={readiness} />
       )}
-      <PayButton isDisabled={isBlocking} />
+      {!isBlocking && <PayButton />}
       {isConfirmed && (
         <Button
           variant="secondary"
@@ -47,12 +47,11 @@ export function PaymentControls(): ReactNode {
           onPress={() => dispatch(cancelConfirmation())}
         />
       )}
-      {!isConfirmed && paymentMode === 'quick' && (
+      {!isConfirmed && !isBlocking && paymentMode === 'quick' && (
         <Button
           variant={os === 'ios' ? 'secondary' : 'primary'}
           icon={areBiometricsEnabled && biometryIcon ? biometryIcon : 'shield-check-outline'}
           label={t('dashboard.confirmPayment')}
-          isDisabled={isBlocking}
           onPress={() => navigation.navigate('Verify', { purpose: 'confirmPayment' })}
         />
       )}

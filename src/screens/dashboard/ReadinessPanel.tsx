@@ -11,8 +11,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { formatCardName } from '../../i18n/cardText';
-import { joinPhrases } from '../../i18n/joinPhrases';
+import { joinPhrases } from '../../i18n/lineBreaks';
 import { selectKeyCount, selectPayingCard, type TapReadiness } from '../../store/payment/selectors';
 import { selectPaymentMode } from '../../store/preferences/selectors';
 import { READINESS_APPEARANCE } from './readiness';
@@ -26,27 +27,33 @@ export function ReadinessPanel({ readiness }: { readiness: TapReadiness }): Reac
   const keyCount = useAppSelector((state) => (card ? selectKeyCount(state, card.id) : 0));
   const paymentMode = useAppSelector(selectPaymentMode);
   const fix = useReadinessFix(readiness);
+  const { isCompact } = useLayout();
   const { icon, tone, isBlocking } = READINESS_APPEARANCE[readiness];
   const mode = t(`security.mode.${paymentMode}.title`);
   const nfcStatus = t(
     readiness === 'nfcOff' ? 'deviceCheck.nfcOff.failed' : 'deviceCheck.nfcOff.passed',
   );
+  const phrases = card ? [formatCardName(t, card), nfcStatus] : [nfcStatus];
+  // On a narrow screen, the title of a problem needs the whole row.
+  const hasModeBadge = !isCompact || readiness === 'ready';
 
   return (
     <Panel>
       <Row
         leading={<IconTile icon={icon} tone={tone} />}
         title={t(`dashboard.readiness.${readiness}.title`, { count: keyCount })}
-        subtitle={card ? joinPhrases([formatCardName(t, card), nfcStatus]) : nfcStatus}
+        subtitle={isCompact && hasModeBadge ? phrases.join('\n') : joinPhrases(phrases)}
         detail={
-          <Touchable
-            aria-label={t('dashboard.paymentMode', { mode })}
-            onPress={() => navigation.navigate('Security')}
-            hitSlop={4}
-            className="min-h-10 justify-center"
-          >
-            <Badge label={mode} />
-          </Touchable>
+          hasModeBadge && (
+            <Touchable
+              aria-label={t('dashboard.paymentMode', { mode })}
+              onPress={() => navigation.navigate('Security')}
+              hitSlop={4}
+              className="min-h-10 justify-center"
+            >
+              <Badge label={mode} />
+            </Touchable>
+          )
         }
       />
       {readiness !== 'ready' && (

@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { formatDateTime } from '../../i18n/dateText';
 import { selectHistory, selectTapReadiness } from '../../store/payment/selectors';
+import { selectPaymentMode } from '../../store/preferences/selectors';
 
 const MAX_ENTRY_COUNT = 3;
 
@@ -22,6 +23,8 @@ export function RecentPayments(): ReactNode {
   const { clock, os } = usePlatform();
   const entries = useAppSelector(selectHistory).slice(0, MAX_ENTRY_COUNT);
   const isReady = useAppSelector(selectTapReadiness) === 'ready';
+  const paymentMode = useAppSelector(selectPaymentMode);
+  const instructionsKey = os === 'android' && paymentMode === 'secure' ? paymentMode : os;
 
   return (
     <View className="-mt-2">
@@ -48,7 +51,7 @@ export function RecentPayments(): ReactNode {
           <Row
             leading={<IconTile icon="contactless-payment" />}
             title={t('dashboard.noPayments')}
-            subtitle={isReady ? t(`pay.instructions.${os}`) : undefined}
+            subtitle={isReady ? t(`pay.instructions.${instructionsKey}`) : undefined}
           />
         )}
       </Panel>

@@ -10,8 +10,8 @@ interface ReadinessAppearance {
 }
 
 export const READINESS_APPEARANCE: Record<TapReadiness, ReadinessAppearance> = {
-  ready: { icon: 'nfc', tone: 'success', isBlocking: false },
-  noticesOff: { icon: 'nfc', tone: 'success', isBlocking: false },
+  ready: { icon: 'nfc-variant', tone: 'success', isBlocking: false },
+  noticesOff: { icon: 'nfc-variant', tone: 'success', isBlocking: false },
   fewKeys: { icon: 'cloud-refresh-outline', tone: 'warning', isBlocking: false },
   secureNfcOn: { icon: 'cellphone-lock', tone: 'warning', isBlocking: false },
   notDefaultWallet: { icon: 'wallet-outline', tone: 'warning', isBlocking: false },

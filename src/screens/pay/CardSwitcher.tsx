@@ -2,29 +2,30 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonVariant } from '../../components/Button';
 import { CardOption } from '../../components/card/CardOption';
 import { Panel } from '../../components/Panel';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { WalletCard } from '../../core/api/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { selectWalletCards } from '../../store/account/selectors';
-import { selectPayingCard } from '../../store/payment/selectors';
+import { selectHasOtherActiveCard, selectWalletCards } from '../../store/account/selectors';
 import { chooseNextPaymentCard } from '../../store/payment/thunks';
 
-/** The "Use another card" button and its sheet. Renders nothing if no other card is active. */
-export function CardSwitcher({
-  onSwitched,
-}: {
+interface CardSwitcherProps {
+  currentCardId: string | undefined;
+  variant: ButtonVariant;
   onSwitched?: (card: WalletCard) => void;
-}): ReactNode {
+}
+
+/** The "Use another card" button and its sheet. Renders nothing if no other card is active. */
+export function CardSwitcher({ currentCardId, variant, onSwitched }: CardSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const cards = useAppSelector(selectWalletCards);
-  const payingCardId = useAppSelector(selectPayingCard)?.id;
+  const hasOtherCard = useAppSelector((state) => selectHasOtherActiveCard(state, currentCardId));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (!cards.some((card) => card.id !== payingCardId && card.status === 'active')) {
+  if (!hasOtherCard) {
     return null;
   }
 
@@ -34,7 +35,7 @@ export function CardSwitcher({
 
   function selectCard(card: WalletCard): void {
     closeSheet();
-    if (card.id !== payingCardId) {
+    if (card.id !== currentCardId) {
       dispatch(chooseNextPaymentCard(card.id));
       onSwitched?.(card);
     }
@@ -43,7 +44,7 @@ export function CardSwitcher({
   return (
     <View>
       <Button
-        variant="secondary"
+        variant={variant}
         label={t('pay.useAnotherCard')}
         onPress={() => setIsSheetVisible(true)}
       />
@@ -61,7 +62,7 @@ export function CardSwitcher({
             <CardOption
               key={card.id}
               card={card}
-              isSelected={card.id === payingCardId}
+              isSelected={card.id === currentCardId}
               disabledBadge={
                 card.status === 'active' ? undefined : { label: t(`card.status.${card.status}`) }
               }

@@ -42,7 +42,7 @@ export function PulsingRings(): ReactNode {
   return (
     <View
       aria-hidden
-      className="min-h-24 grow"
+      className="min-h-16 grow"
       onLayout={({ nativeEvent }) => setDiameter(Math.min(nativeEvent.layout.height, MAX_DIAMETER))}
     >
       <View className="absolute inset-0 items-center justify-center">

@@ -68,6 +68,28 @@ describe('a payment', () => {
     expect(app.hapticEffects).toEqual([effect]);
   });
 
+  it('that the bank declines can be repeated with another card', async () => {
+    const app = await renderAfterTap({ cards: [VISA_CARD, MASTERCARD_CARD] });
+    await app.sendBankResult({ status: 'declined', declineReason: 'insufficient_funds' });
+
+    await pressButton('Use another card');
+    await pressControl('radio', /Mastercard 7730/);
+    await app.tap(SALE);
+
+    expect(screen.getByText('Mastercard •••• 7730')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['suspected_fraud', 1],
+    ['insufficient_funds', 0],
+  ])('declined for %s shows %i support button', async (declineReason, expectedCount) => {
+    const app = await renderAfterTap();
+
+    await app.sendBankResult({ status: 'declined', declineReason });
+
+    expect(screen.queryAllByRole('button', { name: 'Call support' })).toHaveLength(expectedCount);
+  });
+
   it('announces a decline before its reason', async () => {
     const app = await renderAfterTap();
 

@@ -29,7 +29,7 @@ export function TapAgainStep({ request, onClose }: AuthRequestStepProps): ReactN
       footer={
         <>
           <PayButton />
-          <CardSwitcher />
+          <CardSwitcher variant="secondary" currentCardId={card?.id} />
         </>
       }
     >

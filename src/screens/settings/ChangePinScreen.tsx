@@ -27,7 +27,7 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): React
   return (
     <Screen header={<BackHeader title={t('security.changePin')} />}>
       {isVerified ? (
-        <NewPinForm onSubmit={savePin} />
+        <NewPinForm title={t('pin.chooseNew')} onSubmit={savePin} />
       ) : (
         <PinPrompt reason={t('pin.reason.changePin')} onPassed={() => setIsVerified(true)} />
       )}

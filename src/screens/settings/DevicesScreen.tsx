@@ -8,21 +8,27 @@ import { IconTile } from '../../components/IconTile';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { DeviceSummary } from '../../core/api/types';
 import { usePlatform } from '../../hooks/useAppContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { formatDateTime } from '../../i18n/dateText';
+import { joinPhrases } from '../../i18n/lineBreaks';
+import { selectBankConfig } from '../../store/account/selectors';
 import { selectDeviceId } from '../../store/auth/selectors';
 import { useGetDevicesQuery } from '../../store/queries';
 import { RemoveDeviceButton } from './RemoveDeviceButton';
+import { SupportRow } from './SupportRow';
 
 function DeviceRow({ device }: { device: DeviceSummary }): ReactNode {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const isThisPhone = useAppSelector(selectDeviceId) === device.id;
-  const lastUsed = formatDateTime(t, Date.parse(device.lastUsedAt), clock.getTimeMs());
+  const lastUsed = joinPhrases([
+    formatDateTime(t, Date.parse(device.lastUsedAt), clock.getTimeMs()),
+  ]);
   const lockedBadge = device.status === 'locked' && (
     <Badge label={t('devices.locked')} tone="danger" />
   );
@@ -37,8 +43,17 @@ function DeviceRow({ device }: { device: DeviceSummary }): ReactNode {
   );
 }
 
+function moveToFront(devices: DeviceSummary[], deviceId: string | null): DeviceSummary[] {
+  return [
+    ...devices.filter(({ id }) => id === deviceId),
+    ...devices.filter(({ id }) => id !== deviceId),
+  ];
+}
+
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
+  const config = useAppSelector(selectBankConfig);
+  const thisDeviceId = useAppSelector(selectDeviceId);
   const { data: devices, error, isFetching, refetch } = useGetDevicesQuery();
   if (error && !isFetching) {
     return (
@@ -60,16 +75,20 @@ export function DevicesScreen(): ReactNode {
       <Text color="foreground-muted">{t('devices.introduction')}</Text>
       {devices ? (
         <Panel>
-          {devices.map((device) => (
+          {moveToFront(devices, thisDeviceId).map((device) => (
             <DeviceRow key={device.id} device={device} />
           ))}
         </Panel>
       ) : (
         <Skeleton shape="rows" />
       )}
-      <Text variant="caption" color="foreground-muted">
-        {t('devices.footnote')}
-      </Text>
+      {config && (
+        <Section title={t('devices.lostPhone')}>
+          <Panel>
+            <SupportRow phoneNumber={config.supportPhoneNumber} />
+          </Panel>
+        </Section>
+      )}
     </Screen>
   );
 }

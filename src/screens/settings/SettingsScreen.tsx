@@ -10,18 +10,17 @@ import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { usePlatform } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectBankConfig } from '../../store/account/selectors';
 import { signOut } from '../../store/auth/sessionThunks';
 import { selectPaymentMode } from '../../store/preferences/selectors';
+import { SupportRow } from './SupportRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { systemUi } = usePlatform();
   const config = useAppSelector(selectBankConfig);
   const paymentMode = useAppSelector(selectPaymentMode);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -54,12 +53,7 @@ export function SettingsScreen(): ReactNode {
                 subtitle={t('settings.faqHint')}
                 onPress={() => navigation.navigate('Faq', { url: config.faqUrl })}
               />
-              <LinkRow
-                icon="phone-outline"
-                title={t('common.callSupport')}
-                subtitle={config.supportPhoneNumber}
-                onPress={() => systemUi.dialNumber(config.supportPhoneNumber)}
-              />
+              <SupportRow phoneNumber={config.supportPhoneNumber} />
             </Panel>
           </Section>
         )}

@@ -14,6 +14,9 @@ export const selectWalletCards = createSelector(
 export const selectWalletCard = (state: RootState, walletCardId: string): WalletCard | null =>
   selectWalletCards(state).find((card) => card.id === walletCardId) ?? null;
 
+export const selectHasOtherActiveCard = (state: RootState, walletCardId?: string): boolean =>
+  selectWalletCards(state).some((card) => card.id !== walletCardId && card.status === 'active');
+
 /** Null until the first sync. */
 export const selectLimits = (state: RootState): TierLimits | null =>
   state.account.synced?.limits ?? null;

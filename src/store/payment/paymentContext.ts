@@ -18,6 +18,9 @@ function selectBlockReason(
   if (!isDeviceSecure({ ...phoneState, isCompromised })) {
     return 'deviceCheckFailed';
   }
+  if (!selectHasSession(state)) {
+    return 'sessionEnded';
+  }
   if (selectIsWalletLocked(state)) {
     return 'walletLocked';
   }
@@ -30,7 +33,7 @@ export function selectPaymentContext(
 ): PaymentContext | null {
   const card = selectPayingCard(state);
   const { synced } = state.account;
-  if (card === null || synced === null || !selectHasSession(state)) {
+  if (card === null || synced === null) {
     return null;
   }
   return {

@@ -13,6 +13,12 @@ export const selectHistoryEntry = (state: RootState, entryId: string): HistoryEn
 export const selectKeyCount = (state: RootState, walletCardId: string): number =>
   state.payment.snapshot.keyCounts[walletCardId] ?? 0;
 
+/** `cardId` is the bank's id, not the wallet card's. */
+export const selectIsCardPayable = (state: RootState, cardId: string): boolean =>
+  selectWalletCards(state).some(
+    (card) => card.cardId === cardId && selectKeyCount(state, card.id) > 0,
+  );
+
 export const selectCounters = (state: RootState): RiskCounters => state.payment.snapshot.counters;
 
 export const selectPreAuth = (state: RootState): PreAuth | null => state.payment.snapshot.preAuth;

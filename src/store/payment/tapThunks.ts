@@ -4,7 +4,7 @@ import type { PhoneState } from '../../platform/types';
 import { selectLimits } from '../account/selectors';
 import { startBackgroundTask } from '../backgroundTask';
 import { selectIsForeground } from '../device/selectors';
-import { checkDeviceAndSync } from '../sync/thunks';
+import { checkDeviceAndSync, syncWallet } from '../sync/thunks';
 import type { AppThunk, RootState } from '../types';
 import { waitForState } from '../waitForState';
 import { cancelTapNotice, showPaymentNotice, showTapNotice } from './notices';
@@ -91,7 +91,10 @@ function completeTap(outcome: TapOutcome): AppThunk<Promise<void>> {
         dispatch(presentDecline(outcome.decline));
         break;
     }
-    await dispatch(checkDeviceAndSync());
+    // Root detection blocks this thread, so it must not run just before the second tap.
+    await dispatch<Promise<unknown>>(
+      outcome.kind === 'authRequested' ? syncWallet() : checkDeviceAndSync(),
+    );
   };
 }
 

@@ -6,3 +6,8 @@ export function joinPhrases(phrases: readonly string[]): string {
     .map((phrase) => phrase.replaceAll(' ', NO_BREAK_SPACE))
     .join(`${NO_BREAK_SPACE}· `);
 }
+
+/** Keeps the last word of `text` from standing alone on a line. */
+export function joinLastWords(text: string): string {
+  return text.replace(/ (?=\S+$)/, NO_BREAK_SPACE);
+}
