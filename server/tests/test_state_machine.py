@@ -8,7 +8,7 @@ from dataclasses import dataclass, field
 from uuid import uuid4
 
 import pytest
-from hypothesis import event
+from hypothesis import event, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     Bundle,
@@ -214,6 +214,7 @@ class WalletMachine(RuleBasedStateMachine):
                 self.deliver_payment(payment)
 
 
+@pytest.mark.timeout(30 * settings().max_examples)
 @pytest.mark.environment(PROVISIONING_RATE_LIMIT="1000/second", REFILL_RATE_LIMIT="1000/second")
 def test_server_matches_model(bank, support, worker, enrol_phone, provision_card):
     run_state_machine_as_test(
