@@ -1,5 +1,6 @@
 """The API process: `uvicorn --factory taplet.app:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -17,6 +18,8 @@ def create_app() -> FastAPI:
     settings = load_settings(ApiSettings)
     configure_logging(settings)
     configure_crash_reports(settings)
+    # Otherwise each full collection scans every imported module, and stalls all requests.
+    gc.freeze()
     return build_app(settings)
 
 

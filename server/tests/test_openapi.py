@@ -8,7 +8,6 @@ from taplet.openapi import render_openapi_document
 from tests.harness.infrastructure import SERVER_DIRECTORY
 
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
-UNLIMITED = "1000000/second"
 CHECKS = [
     "not_a_server_error",
     "status_code_conformance",
@@ -23,12 +22,7 @@ def test_openapi_file_is_current():
     assert is_current, "openapi.json is stale: run `poetry run taplet-admin export-openapi`"
 
 
-@pytest.mark.environment(
-    LOG_LEVEL="WARNING",
-    SIGN_IN_RATE_LIMIT=UNLIMITED,
-    PROVISIONING_RATE_LIMIT=UNLIMITED,
-    REFILL_RATE_LIMIT=UNLIMITED,
-)
+@pytest.mark.environment(LOG_LEVEL="WARNING")
 def test_generated_requests_get_documented_responses(
     processes, bank, phone, card, support, tmp_path
 ):

@@ -215,7 +215,6 @@ class WalletMachine(RuleBasedStateMachine):
 
 
 @pytest.mark.timeout(30 * settings().max_examples)
-@pytest.mark.environment(PROVISIONING_RATE_LIMIT="1000/second", REFILL_RATE_LIMIT="1000/second")
 def test_server_matches_model(bank, support, worker, enrol_phone, provision_card):
     run_state_machine_as_test(
         lambda: WalletMachine(bank, support, worker, enrol_phone, provision_card)
