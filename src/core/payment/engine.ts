@@ -8,6 +8,7 @@ import { createKeyManager } from './keyManager';
 import { KEY_RECORD_FORMAT } from './keyRecord';
 import {
   applyAppAuth,
+  applyKeyWipe,
   createPaymentRecord,
   PAYMENT_RECORD_FORMAT,
   removeRevocation,
@@ -70,8 +71,12 @@ export function createPaymentEngine(platform: EnginePlatform): PaymentEngine {
 
     recordAppAuth() {
       appAuth.recordAppAuth();
+      const wereKeysBlocked = keyManager.areKeysBlocked();
       keyManager.unblockKeys();
-      return paymentRecord.update(applyAppAuth);
+      // Completes a wipe whose write failed, or the next refill would return the wiped keys.
+      return paymentRecord.update((record) =>
+        applyAppAuth(wereKeysBlocked ? applyKeyWipe(record, keyRecord.get()) : record),
+      );
     },
     grantPreAuth: appAuth.grantPreAuth,
     cancelPreAuth: appAuth.cancelPreAuth,

@@ -64,6 +64,26 @@ describe('wipeKeys', () => {
     expect(keychain.items.get('paymentKeys')).not.toContain('sessionKey');
   });
 
+  it('revokes the keys at the next check if the payment record could not be written', async () => {
+    const { engine, storage } = await startWithPayment();
+    storage.failNextWrite();
+    await Promise.allSettled([engine.wipeKeys()]);
+
+    await engine.recordAppAuth();
+
+    expect(engine.getPendingRevocations()).toEqual(REVOCATIONS);
+  });
+
+  it('blocks refills after a restart if the payment record could not be written', async () => {
+    const { engine, restartEngine, storage } = await startWithPayment();
+    storage.failNextWrite();
+    await Promise.allSettled([engine.wipeKeys()]);
+
+    const restarted = await restartEngine();
+
+    expect(restarted.engine.getRefillRequests(['visa'])).toEqual([]);
+  });
+
   it('stops payments even if both writes fail', async () => {
     const { engine, keychain, runTap, storage } = await startWithPayment();
     storage.failNextWrite();

@@ -16,6 +16,7 @@ export interface KeyManager {
   pruneKeys: (walletCardIds: readonly string[]) => Promise<void>;
   wipeKeys: () => Promise<void>;
   removeKeyRecord(): Promise<void>;
+  areKeysBlocked: () => boolean;
   /** Lifts the block in memory. The payment record holds the persistent one. */
   unblockKeys(): void;
 }
@@ -29,7 +30,14 @@ export function createKeyManager(
   let hasWipeStarted = false;
 
   function areKeysBlocked(): boolean {
-    return hasWipeStarted || paymentRecord.get().areKeysBlocked;
+    const record = paymentRecord.get();
+    const hasUnrevokedWipe = keyRecord
+      .get()
+      .some(
+        (card) =>
+          card.isWiped && card.highestReceivedAtc > getLastUsedAtc(record, card.walletCardId),
+      );
+    return hasWipeStarted || record.areKeysBlocked || hasUnrevokedWipe;
   }
 
   function findCard(walletCardId: string): CardKeys | undefined {
@@ -116,7 +124,9 @@ export function createKeyManager(
           paymentRecord.update((record) => applyKeyWipe(record, cards)),
         );
       } finally {
-        await keyRecord.update((cards) => cards.map((card) => ({ ...card, keys: [] })));
+        await keyRecord.update((cards) =>
+          cards.map((card) => ({ ...card, keys: [], isWiped: true })),
+        );
       }
     },
 
@@ -125,6 +135,7 @@ export function createKeyManager(
       return keyRecord.remove();
     },
 
+    areKeysBlocked,
     unblockKeys() {
       hasWipeStarted = false;
     },

@@ -6,6 +6,8 @@ import type { CardKeys } from './types';
 interface StoredCardKeys extends CardKeys {
   /** Outlives the keys, so that a lost payment record cannot lead to the reuse of one. */
   highestReceivedAtc: number;
+  /** Set until the next refill, so that a wipe outlives a failed write of the payment record. */
+  isWiped?: boolean;
 }
 
 /** The engine's entry in the keychain. */
@@ -34,6 +36,7 @@ export const KEY_RECORD_FORMAT: RecordFormat<KeyRecord> = {
         }),
       ),
       highestReceivedAtc: z.int().min(0).max(MAX_ATC),
+      isWiped: z.boolean().optional(),
     }),
   ),
 };
