@@ -1,5 +1,5 @@
-import { MASTERCARD_CARD, VISA_CARD } from './testCards';
-import { startTestEngine } from './testEngine';
+import { MASTERCARD_CARD, VISA_CARD } from '../fakes/testCards';
+import { startTestEngine } from '../fakes/testEngine';
 import { parseTlv } from './tlvParser';
 
 const COMMON_TAGS = '9F02 9F03 9F1A 95 5F2A 9A 9C 9F37 82 9F36 9F10 9F26 9F27 84 5F34'.split(' ');

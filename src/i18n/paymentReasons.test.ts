@@ -1,4 +1,4 @@
-import { LIMITS } from '../../dev/terminal/testCards';
+import { LIMITS } from '../../dev/fakes/testCards';
 import { createI18n } from './createI18n';
 import { describePaymentStatus, describeRequestReason, describeTapDecline } from './paymentText';
 

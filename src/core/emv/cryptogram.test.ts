@@ -1,5 +1,5 @@
-import { buildSessionKey, CARDS, MASTERCARD_CARD } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
+import { buildSessionKey, CARDS, MASTERCARD_CARD } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 import { parseTlv } from '../../../dev/terminal/tlvParser';
 import { computeArqc } from './cryptogram';
 

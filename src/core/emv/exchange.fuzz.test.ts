@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { CARDS } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 import { PREAMBLES, RECORDED_COMMANDS } from '../../../dev/terminal/recordedCommands';
-import { CARDS } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
 import { parseTlv } from '../../../dev/terminal/tlvParser';
 import { STATUS } from './apdu';
 import { encodeBytes, encodeInteger } from './hex';

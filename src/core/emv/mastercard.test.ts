@@ -1,6 +1,6 @@
+import { MASTERCARD_CARD } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 import { PREAMBLES, RECORDED_COMMANDS } from '../../../dev/terminal/recordedCommands';
-import { MASTERCARD_CARD } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
 import { parseTlv } from '../../../dev/terminal/tlvParser';
 import { MASTERCARD_APPLICATION } from './mastercard';
 

@@ -1,5 +1,5 @@
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 import { PREAMBLES, RECORDED_COMMANDS } from '../../../dev/terminal/recordedCommands';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
 import { parseTlv } from '../../../dev/terminal/tlvParser';
 import { VISA_APPLICATION } from './visa';
 

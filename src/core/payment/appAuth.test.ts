@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS, START_TIME_MS } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
+import { DAY_MS, MINUTE_MS, START_TIME_MS } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 
 const UNLOCKED = { isPhoneUnlocked: true };
 const SECURE = { isPhoneUnlocked: true, paymentMode: 'secure' };

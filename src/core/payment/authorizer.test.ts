@@ -1,8 +1,8 @@
 import { hexToBytes } from '@noble/ciphers/utils.js';
 
+import { buildContext, CARDS, MASTERCARD_CARD, VISA_CARD } from '../../../dev/fakes/testCards';
+import { loadTestEngine, startTestEngine } from '../../../dev/fakes/testEngine';
 import { PREAMBLES, RECORDED_COMMANDS } from '../../../dev/terminal/recordedCommands';
-import { buildContext, CARDS, MASTERCARD_CARD, VISA_CARD } from '../../../dev/terminal/testCards';
-import { loadTestEngine, startTestEngine } from '../../../dev/terminal/testEngine';
 
 const SALE = { amountMinor: 1200 };
 const REFUND = { amountMinor: 50000, type: 'refund' };

@@ -1,4 +1,4 @@
-import { startTestEngine } from '../../../dev/terminal/testEngine';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 
 const SALE = { amountMinor: 500 };
 const UNLOCKED = { isPhoneUnlocked: true };

@@ -1,6 +1,6 @@
+import { buildCardKeys, MASTERCARD_CARD, VISA_CARD } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 import { PREAMBLES, RECORDED_COMMANDS } from '../../../dev/terminal/recordedCommands';
-import { buildCardKeys, MASTERCARD_CARD, VISA_CARD } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
 
 const SALE = { amountMinor: 1200 };
 const SECURE = { isPhoneUnlocked: true, paymentMode: 'secure' };

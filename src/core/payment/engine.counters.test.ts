@@ -1,5 +1,5 @@
-import { MASTERCARD_CARD } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
+import { MASTERCARD_CARD } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 
 const UNLOCKED = { isPhoneUnlocked: true };
 

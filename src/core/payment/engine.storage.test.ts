@@ -1,9 +1,9 @@
-import { buildCardKeys, CARDS, VISA_CARD } from '../../../dev/terminal/testCards';
+import { buildCardKeys, CARDS, VISA_CARD } from '../../../dev/fakes/testCards';
 import {
   createTestPlatform,
   loadTestEngine,
   startTestEngine,
-} from '../../../dev/terminal/testEngine';
+} from '../../../dev/fakes/testEngine';
 import { createPaymentEngine } from './engine';
 
 const SALE = { amountMinor: 1200 };

@@ -1,5 +1,5 @@
-import { buildCardKeys, VISA_CARD } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
+import { buildCardKeys, VISA_CARD } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 
 const SALE = { amountMinor: 100 };
 const VISA_REVOCATION = { walletCardId: 'visa', firstAtc: 2, lastAtc: 10 };

@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS, START_TIME_MS, VISA_CARD } from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
+import { DAY_MS, MINUTE_MS, START_TIME_MS, VISA_CARD } from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 
 const SALE = { amountMinor: 100, merchantName: 'ACME' };
 

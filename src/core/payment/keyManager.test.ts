@@ -5,8 +5,8 @@ import {
   MASTERCARD_CARD,
   START_TIME_MS,
   VISA_CARD,
-} from '../../../dev/terminal/testCards';
-import { startTestEngine } from '../../../dev/terminal/testEngine';
+} from '../../../dev/fakes/testCards';
+import { startTestEngine } from '../../../dev/fakes/testEngine';
 
 const SALE = { amountMinor: 100 };
 const CARD_IDS = ['visa', 'mastercard'];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { LIMITS } from '../../../dev/terminal/testCards';
+import { LIMITS } from '../../../dev/fakes/testCards';
 import { decideTier } from './tiers';
 
 const UNLOCKED = { isPhoneUnlocked: true };

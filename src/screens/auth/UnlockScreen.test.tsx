@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFaultyStorage } from '../../../dev/fakes/faultyStorage';
 import {
   enterPin,
   pressButton,
@@ -8,7 +9,6 @@ import {
   runAndRender,
 } from '../../../dev/fakes/renderApp';
 import { startEnrolledWallet, TEST_PIN, WRONG_PIN } from '../../../dev/fakes/testWallet';
-import { createFaultyStorage } from '../../../dev/terminal/faultyStorage';
 import { verifyPin } from '../../store/auth/pinThunks';
 
 jest.useFakeTimers();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pullToRefresh, renderApp } from '../../../dev/fakes/renderApp';
+import { MINUTE_MS } from '../../../dev/fakes/testCards';
 import { startEnrolledWallet } from '../../../dev/fakes/testWallet';
-import { MINUTE_MS } from '../../../dev/terminal/testCards';
 import { dismissTapFlow } from '../../store/payment/thunks';
 
 const SALE = { amountMinor: 420, merchantName: 'Corner Bakery' };

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { MASTERCARD_CARD, VISA_CARD } from '../../../dev/fakes/api/sampleData';
+import { createFaultyStorage } from '../../../dev/fakes/faultyStorage';
 import {
   enterPin,
   pressButton,
@@ -10,7 +11,6 @@ import {
   runAndRender,
 } from '../../../dev/fakes/renderApp';
 import { TEST_PIN, WRONG_PIN } from '../../../dev/fakes/testWallet';
-import { createFaultyStorage } from '../../../dev/terminal/faultyStorage';
 
 const LARGE_SALE = { amountMinor: 15000, merchantName: 'Bike Store' };
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MASTERCARD_CARD, VISA_CARD } from '../../../dev/fakes/api/sampleData';
+import { createFaultyStorage } from '../../../dev/fakes/faultyStorage';
 import {
   pressButton,
   pressControl,
@@ -9,7 +10,6 @@ import {
   renderEnrolledApp,
 } from '../../../dev/fakes/renderApp';
 import { startEnrolledWallet } from '../../../dev/fakes/testWallet';
-import { createFaultyStorage } from '../../../dev/terminal/faultyStorage';
 
 const SALE = { amountMinor: 420, merchantName: 'Corner Bakery' };
 

@@ -1,5 +1,5 @@
+import { createFaultyStorage } from '../../../dev/fakes/faultyStorage';
 import { flushPendingWork, startEnrolledWallet, TEST_PIN } from '../../../dev/fakes/testWallet';
-import { createFaultyStorage } from '../../../dev/terminal/faultyStorage';
 import { selectAppPhase } from '../appPhase';
 import { checkDevice } from '../device/thunks';
 import { selectKeyCount } from '../payment/selectors';

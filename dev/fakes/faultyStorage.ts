@@ -1,4 +1,4 @@
-import { createMemoryStorage, type MemoryStorage } from '../fakes/memoryStorage';
+import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 
 type WriteFault = (applyWrite: () => Promise<void>) => Promise<void>;
 

@@ -3,11 +3,11 @@ import { hexToBytes, randomBytes } from '@noble/ciphers/utils.js';
 import { encodeBytes, type Hex } from '../../src/core/emv/hex';
 import { createPaymentEngine, type EnginePlatform } from '../../src/core/payment/engine';
 import type { PaymentContext, PaymentEngine, TapOutcome } from '../../src/core/payment/types';
-import { createManualClock, type ManualClock } from '../fakes/manualClock';
+import { runTerminal, type Sale, type TerminalResult } from '../terminal/terminal';
+import { parseTlv } from '../terminal/tlvParser';
 import { createFaultyStorage, type FaultyStorage } from './faultyStorage';
-import { runTerminal, type Sale, type TerminalResult } from './terminal';
+import { createManualClock, type ManualClock } from './manualClock';
 import { buildCardKeys, buildContext, CARDS, START_TIME_MS } from './testCards';
-import { parseTlv } from './tlvParser';
 
 interface TestPlatform extends EnginePlatform {
   storage: FaultyStorage;
