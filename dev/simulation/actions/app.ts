@@ -47,7 +47,7 @@ async function completePurpose(simulation: Simulation, action: Authentication): 
   if (purpose === 'confirmPayment' || (purpose === 'confirmTap' && isTapPrompt)) {
     const sale = purpose === 'confirmTap' ? simulation.requestedSale : null;
     await simulation.dispatch(
-      sale ? confirmTap({ currency: 'EUR', ...sale }) : confirmNextPayment(),
+      sale ? confirmTap({ type: 'purchase', currency: 'EUR', ...sale }) : confirmNextPayment(),
     );
     // Either interruption voids a PreAuth, including one that is about to be granted.
     if (interruption === null) {

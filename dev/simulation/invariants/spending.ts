@@ -38,12 +38,21 @@ export function monitorPreAuth({ environment }: Simulation): Observer {
   let recentAuthExpiryMs = 0;
   let isSecureMode = false;
 
-  function isPreAuthApplicable({ amountMinor, currency = 'EUR' }: Sale): boolean {
+  function isPreAuthApplicable({
+    type = 'purchase',
+    amountMinor,
+    currency = 'EUR',
+  }: Sale): boolean {
     if (preAuth === null || bankClock.getTimeMs() >= preAuth.expiryMs) {
       return false;
     }
     const { sale } = preAuth;
-    return !sale || (sale.amountMinor === amountMinor && (sale.currency ?? 'EUR') === currency);
+    return (
+      !sale ||
+      ((sale.type ?? 'purchase') === type &&
+        sale.amountMinor === amountMinor &&
+        (sale.currency ?? 'EUR') === currency)
+    );
   }
 
   function needsPreAuth({ sale, cryptogram }: TapObservation): boolean {

@@ -4,7 +4,7 @@ import { startTestEngine } from '../../../dev/fakes/testEngine';
 const UNLOCKED = { isPhoneUnlocked: true };
 const SECURE = { isPhoneUnlocked: true, paymentMode: 'secure' };
 const MEDIUM_SALE = { amountMinor: 5000 };
-const LARGE_SALE = { amountMinor: 15000, currency: 'EUR' };
+const LARGE_SALE = { type: 'purchase', amountMinor: 15000, currency: 'EUR' };
 
 async function startWithPreAuth(scope = null) {
   const testEngine = await startTestEngine();
@@ -151,10 +151,7 @@ describe('a PreAuth for a tap of 150 EUR', () => {
     ['refund', 'initiated'],
     ['purchase', 'authRequested'],
   ])('granted for a refund and followed by a %s gives %s', async (type, expected) => {
-    const { engine, runTap } = await startTestEngine();
-    await runTap({ ...LARGE_SALE, type: 'refund' }, SECURE);
-
-    engine.grantPreAuth(LARGE_SALE);
+    const { runTap } = await startWithPreAuth({ ...LARGE_SALE, type: 'refund' });
 
     expect((await runTap({ ...LARGE_SALE, type }, SECURE)).outcome.kind).toBe(expected);
   });

@@ -6,8 +6,6 @@ import type { PaymentDetails, PreAuth, PreAuthScope } from './types';
 export interface AppAuthState {
   recordAppAuth(): void;
   hasRecentAppAuth(): boolean;
-  /** Notes the payment for which the user is being asked to authorize. */
-  recordAuthRequest(payment: PaymentDetails): void;
   grantPreAuth: (scope: PreAuthScope | null) => void;
   cancelPreAuth: () => void;
   /** Returns null once the PreAuth has expired. */
@@ -16,16 +14,17 @@ export interface AppAuthState {
   reset(): void;
 }
 
-function isInScope(payment: PaymentDetails, scope: PreAuthScope): boolean {
-  return payment.amountMinor === scope.amountMinor && payment.currency === scope.currency;
+export function isInScope(payment: PaymentDetails, scope: PreAuthScope): boolean {
+  return (
+    payment.type === scope.type &&
+    payment.amountMinor === scope.amountMinor &&
+    payment.currency === scope.currency
+  );
 }
 
 export function createAppAuthState(clock: Clock): AppAuthState {
   let appAuthElapsedMs: number | null = null;
   let preAuth: PreAuth | null = null;
-  let requestedType: PaymentDetails['type'] = 'purchase';
-  // Keeps a terminal from turning a PIN entered for a refund into a purchase of that amount.
-  let isPreAuthForRefund = false;
 
   function getPreAuth(): PreAuth | null {
     return preAuth && clock.getElapsedMs() < preAuth.expiresAtElapsedMs ? preAuth : null;
@@ -38,12 +37,8 @@ export function createAppAuthState(clock: Clock): AppAuthState {
     hasRecentAppAuth: () =>
       appAuthElapsedMs !== null &&
       clock.getElapsedMs() - appAuthElapsedMs < RECENT_APP_AUTH_DURATION_MS,
-    recordAuthRequest(payment) {
-      requestedType = payment.type;
-    },
     grantPreAuth(scope) {
       preAuth = { scope, expiresAtElapsedMs: clock.getElapsedMs() + PRE_AUTH_DURATION_MS };
-      isPreAuthForRefund = requestedType === 'refund';
     },
     cancelPreAuth() {
       preAuth = null;
@@ -54,11 +49,7 @@ export function createAppAuthState(clock: Clock): AppAuthState {
       if (!livePreAuth) {
         return false;
       }
-      if (!livePreAuth.scope) {
-        return true;
-      }
-      const isTypeCovered = payment.type === 'refund' || !isPreAuthForRefund;
-      return isTypeCovered && isInScope(payment, livePreAuth.scope);
+      return livePreAuth.scope === null || isInScope(payment, livePreAuth.scope);
     },
     reset() {
       appAuthElapsedMs = null;

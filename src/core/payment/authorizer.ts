@@ -88,7 +88,6 @@ export function createAuthorizer(dependencies: AuthorizerDependencies): Authoriz
     tap: Tap,
     { level, reason }: Pick<AuthRequest, 'level' | 'reason'>,
   ): Authorization {
-    appAuth.recordAuthRequest(tap.payment);
     const request = { level, reason, payment: tap.payment, card: tap.context.card };
     return {
       decision: buildAacDecision('seePhone', tap),

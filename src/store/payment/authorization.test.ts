@@ -1,5 +1,6 @@
 import { flushPendingWork, startEnrolledWallet, TEST_PIN } from '../../../dev/fakes/testWallet';
 import { verifyPin } from '../auth/pinThunks';
+import { setPaymentMode } from '../preferences/thunks';
 import { selectPreAuth, selectTapFlow } from './selectors';
 import {
   cancelConfirmation,
@@ -22,7 +23,7 @@ async function startAtTapAgain() {
   await app.tap(LARGE_SALE);
   app.phone.update({ isLocked: false });
   await app.dispatch(verifyPin(TEST_PIN));
-  app.dispatch(confirmTap({ ...LARGE_SALE, currency: 'EUR' }));
+  app.dispatch(confirmTap(app.select(selectTapFlow).request.payment));
   return app;
 }
 
@@ -96,6 +97,19 @@ describe('a PIN request', () => {
     const app = await startAtTapAgain();
 
     expect((await app.tap({ amountMinor: 15001 })).outcome).toBe('seePhone');
+  });
+
+  it('for a refund does not authorize a purchase that is tapped during the check', async () => {
+    const app = await startEnrolledWallet();
+    await app.dispatch(setPaymentMode('secure'));
+    await app.tap({ ...LARGE_SALE, type: 'refund' });
+    const promptedPayment = app.select(selectTapFlow).request.payment;
+    await app.tap(LARGE_SALE);
+
+    await app.dispatch(verifyPin(TEST_PIN));
+    app.dispatch(confirmTap(promptedPayment));
+
+    expect((await app.tap(LARGE_SALE)).outcome).toBe('seePhone');
   });
 
   it('is withdrawn when the user closes Tap again', async () => {

@@ -1,3 +1,4 @@
+import { isInScope } from '../../core/payment/appAuth';
 import { PRE_AUTH_DURATION_MS } from '../../core/payment/constants';
 import type { PreAuthScope } from '../../core/payment/types';
 import { describeTapAgain } from '../../i18n/paymentText';
@@ -104,16 +105,13 @@ export function confirmNextPayment(): AppThunk {
   return grantPreAuth(null);
 }
 
-/** Authorizes the amount and currency that the prompt showed, unless a later tap has others. */
-export function confirmTap({ amountMinor, currency }: PreAuthScope): AppThunk {
+/** Authorizes the payment that the prompt showed, unless a later tap has requested another. */
+export function confirmTap({ type, amountMinor, currency }: PreAuthScope): AppThunk {
   return (dispatch, getState) => {
+    const scope = { type, amountMinor, currency };
     const flow = selectTapFlow(getState());
-    if (
-      flow?.step === 'enterPin' &&
-      flow.request.payment.amountMinor === amountMinor &&
-      flow.request.payment.currency === currency
-    ) {
-      dispatch(grantPreAuth({ amountMinor, currency }));
+    if (flow?.step === 'enterPin' && isInScope(flow.request.payment, scope)) {
+      dispatch(grantPreAuth(scope));
       dispatch(showTapFlow({ step: 'tapAgain', request: flow.request }));
       dispatch(cancelTapNotice());
     }
