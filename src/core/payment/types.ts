@@ -75,6 +75,7 @@ export interface AuthRequest {
 export type TapDeclineReason =
   | PaymentBlockReason
   | 'noCard'
+  | 'cardRemoved'
   | 'noKeys'
   | 'offlineTerminal'
   | 'terminalDeclined'

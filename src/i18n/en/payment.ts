@@ -42,6 +42,7 @@ export const payment = {
   tapAgain: 'Tap again to pay',
   tapDecline: {
     noCard: 'Add a card to pay with this phone',
+    cardRemoved: 'Your bank removed the card that you chose. Choose another in your wallet.',
     noKeys: 'Connect briefly to refresh this card',
     cardSuspended: 'This card is suspended',
     sessionEnded: 'Your session has ended. Open Taplet and sign in again.',

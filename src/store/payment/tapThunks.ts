@@ -9,7 +9,7 @@ import type { AppThunk, RootState } from '../types';
 import { waitForState } from '../waitForState';
 import { cancelTapNotice, showPaymentNotice, showTapNotice } from './notices';
 import { selectPaymentContext } from './paymentContext';
-import { selectHistoryEntry } from './selectors';
+import { selectHistoryEntry, selectTapReadiness } from './selectors';
 import { resultWaitEnded, resultWaitStarted, tapFlowChanged, type TapFlow } from './slice';
 import { refreshPaymentSnapshot } from './snapshot';
 import { chooseNextPaymentCard, showTapFlow } from './thunks';
@@ -65,12 +65,13 @@ function presentAuthRequest(request: AuthRequest): AppThunk {
   };
 }
 
-function presentDecline(decline: TapDecline): AppThunk {
-  return (dispatch, _getState, { i18n }) => {
-    if (decline.reason === 'noCard') {
-      // The bank may have closed the card that the user chose.
-      dispatch(chooseNextPaymentCard(null));
-    }
+function presentDecline(engineDecline: TapDecline): AppThunk {
+  return (dispatch, getState, { i18n }) => {
+    // The engine cannot tell an empty wallet from a chosen card that the bank has closed.
+    const isCardRemoved = selectTapReadiness(getState()) === 'cardRemoved';
+    const decline: TapDecline = isCardRemoved
+      ? { ...engineDecline, reason: 'cardRemoved' }
+      : engineDecline;
     dispatch(showResultInOpenApp({ step: 'declined', decline }));
     dispatch(showTapNotice(describeTapDecline(i18n.t, decline)));
   };
