@@ -4,8 +4,7 @@ import type { i18n as I18n } from 'i18next';
 import { createApiClient } from '../core/api/client';
 import { createCredentialStore } from '../core/auth/credentialStore';
 import { createPaymentEngine } from '../core/payment/engine';
-import { createStoredValue } from '../core/storage/storedValue';
-import { openRecord } from '../core/storage/versionedRecord';
+import { createCachedRecord } from '../core/storage/cachedRecord';
 import { ACCOUNT_FORMAT, EMPTY_ACCOUNT } from '../core/sync/accountRecord';
 import { createSerialRunner } from '../core/sync/serialRunner';
 import type { PlatformAdapters } from '../platform/types';
@@ -37,14 +36,16 @@ export function createStore(platform: PlatformAdapters, i18n: I18n): AppStore {
       getSession: () => credentials.getSession(),
       onUnauthorized: (sessionToken) => store.dispatch(expireSession(sessionToken)),
     }),
-    account: createStoredValue(
-      openRecord(platform.storage, ACCOUNT_FORMAT),
-      EMPTY_ACCOUNT,
+    account: createCachedRecord(
+      platform.storage,
+      ACCOUNT_FORMAT,
+      () => EMPTY_ACCOUNT,
       (account) => store.dispatch(accountChanged(account)),
     ),
-    preferences: createStoredValue(
-      openRecord(platform.storage, PREFERENCES_FORMAT),
-      FALLBACK_PREFERENCES,
+    preferences: createCachedRecord(
+      platform.storage,
+      PREFERENCES_FORMAT,
+      () => FALLBACK_PREFERENCES,
       (preferences) => store.dispatch(preferencesChanged(preferences)),
     ),
     runSerialSync: createSerialRunner(() => store.dispatch(runSync())),

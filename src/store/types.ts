@@ -5,7 +5,7 @@ import type { ApiClient } from '../core/api/client';
 import type { ApiFailure } from '../core/api/types';
 import type { CredentialStore } from '../core/auth/credentialStore';
 import type { PaymentEngine } from '../core/payment/types';
-import type { StoredValue } from '../core/storage/storedValue';
+import type { CachedRecord } from '../core/storage/cachedRecord';
 import type { AccountRecord } from '../core/sync/accountRecord';
 import type { PlatformAdapters, Unsubscribe } from '../platform/types';
 import type { Preferences } from './preferences/slice';
@@ -20,8 +20,8 @@ export interface Services {
   api: ApiClient;
   engine: PaymentEngine;
   credentials: CredentialStore;
-  account: StoredValue<AccountRecord>;
-  preferences: StoredValue<Preferences>;
+  account: CachedRecord<AccountRecord>;
+  preferences: CachedRecord<Preferences>;
   /** Runs one sync at a time. */
   runSerialSync: () => Promise<SyncResult>;
   subscribeToStore: (listener: () => void) => Unsubscribe;

@@ -1,8 +1,8 @@
 import type { Clock, RandomSource } from '../../platform/types';
 import { CRYPTOGRAM_LENGTH } from '../emv/cryptogram';
 import type { CardDecision, TerminalTransaction } from '../emv/types';
+import type { CachedRecord } from '../storage/cachedRecord';
 import type { AppAuthState } from './appAuth';
-import type { CachedRecord } from './cachedRecord';
 import { CHALLENGE_ODDS } from './constants';
 import { convertToEurCents, getCurrencyCode, HOME_CURRENCY } from './currency';
 import type { KeyManager } from './keyManager';

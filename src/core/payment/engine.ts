@@ -1,8 +1,8 @@
 import type { PlatformAdapters } from '../../platform/types';
 import { createCardExchange } from '../emv/exchange';
+import { createCachedRecord } from '../storage/cachedRecord';
 import { createAppAuthState } from './appAuth';
 import { createAuthorizer } from './authorizer';
-import { createCachedRecord } from './cachedRecord';
 import { applyBankResult, pruneHistory } from './history';
 import { createKeyManager } from './keyManager';
 import { KEY_RECORD_FORMAT } from './keyRecord';

@@ -1,6 +1,6 @@
 import type { Clock } from '../../platform/types';
 import type { CardToken } from '../emv/types';
-import type { CachedRecord } from './cachedRecord';
+import type { CachedRecord } from '../storage/cachedRecord';
 import { KEY_EXPIRY_MARGIN_MS, KEY_RENEWAL_MARGIN_MS, REFILL_THRESHOLD } from './constants';
 import { KEY_RECORD_FORMAT, type KeyRecord } from './keyRecord';
 import { applyKeyWipe, getLastUsedAtc, type PaymentRecord } from './paymentRecord';

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { KeyValueStorage } from '../../platform/types';
-import { openRecord, type RecordFormat } from '../storage/versionedRecord';
+import { openRecord, type RecordFormat } from './versionedRecord';
 
 type ExclusiveTask<Data, Result> = (
   data: Data,
@@ -19,11 +19,15 @@ export interface CachedRecord<Data> {
   remove(): Promise<void>;
 }
 
-/** `createFallback` supplies the data while the record is unread, missing or invalid. */
+/**
+ * `createFallback` supplies the data while the record is unread, missing or invalid. `onChange`
+ * follows each load, write and removal that succeeds.
+ */
 export function createCachedRecord<Data>(
   storage: KeyValueStorage,
   format: RecordFormat<Data>,
   createFallback: () => Data,
+  onChange?: (data: Data) => void,
 ): CachedRecord<Data> {
   const record = openRecord(storage, format);
   const mutex = new Mutex();
@@ -37,6 +41,7 @@ export function createCachedRecord<Data>(
     await record.write(data);
     mayDifferFromStorage = false;
     cachedData = data;
+    onChange?.(cachedData);
   }
 
   function runExclusive<Result>(task: ExclusiveTask<Data, Result>): Promise<Result> {
@@ -52,6 +57,7 @@ export function createCachedRecord<Data>(
     cachedData = storedData ?? createFallback();
     isLoaded = true;
     mayDifferFromStorage = false;
+    onChange?.(cachedData);
   }
 
   return {
