@@ -23,8 +23,8 @@ export function wipeWallet(): AppThunk<Promise<void>> {
     dispatch(revokeAuthorizations());
     await Promise.all([
       engine.reset(),
-      account.clear(),
-      preferences.clear(),
+      account.remove(),
+      preferences.remove(),
       ...history.map((entry) => platform.notices.cancel(entry.id)),
     ]);
     dispatch(refreshPaymentSnapshot());
