@@ -94,6 +94,15 @@ it('reports on-device verification on an unlocked phone', async () => {
   expect(values).toMatchObject({ '9F27': '80', DF4B: '001000' });
 });
 
+it('reports on-device verification at level app', async () => {
+  const { engine, runTap } = await startTestEngine();
+  engine.grantPreAuth(null);
+
+  const { responseValues } = await runTap({ amountMinor: 15000 }, { card, isPhoneUnlocked: true });
+
+  expect(responseValues.DF4B).toBe('001000');
+});
+
 it('answers a TC request with an ARQC', async () => {
   const tcRequest = mastercardEur.replace('80AE80', '80AE40');
 
@@ -124,10 +133,13 @@ it.each([
 });
 
 it.each([
+  ['13', true],
+  ['16', true],
   ['22', false],
   ['23', true],
   ['25', false],
   ['26', true],
+  ['36', true],
 ])('reads terminal type %s as isOfflineOnly %s', (terminalType, isOfflineOnly) => {
   expect(readTerminalProfile({ terminalType })).toMatchObject({ isOfflineOnly });
 });

@@ -69,6 +69,36 @@ it('reports on-device verification on an unlocked phone', async () => {
   expect(responseValues['9F6C']).toBe('0080');
 });
 
+it('reports on-device verification at level app', async () => {
+  const { engine, runTap } = await startTestEngine();
+  engine.grantPreAuth(null);
+
+  const { responseValues } = await runTap({ amountMinor: 15000 }, { isPhoneUnlocked: true });
+
+  expect(responseValues['9F6C']).toBe('0080');
+});
+
+it('answers an offline-only terminal with an AAC that claims no verification', async () => {
+  const { runTap } = await startTestEngine();
+
+  const tap = await runTap({ amountMinor: 1200, isOfflineOnly: true }, { isPhoneUnlocked: true });
+
+  expect(tap.responseValues).toMatchObject({ '9F27': '00', '9F6C': '0000' });
+});
+
+it.each([
+  ['00', 'purchase'],
+  ['09', 'purchase'],
+  ['20', 'refund'],
+])('reads transaction type %s as a %s', async (typeCode, type) => {
+  const { engine, sendCommands } = await startTestEngine();
+  const command = visaEur.replace('27010800', `270108${typeCode}`);
+
+  await sendCommands([...PREAMBLES.visa, command], { isPhoneUnlocked: true });
+
+  expect(engine.getSnapshot().history).toMatchObject([{ type }]);
+});
+
 it.each([
   { ttq: '00000000', verification: 'unspecified', isOfflineOnly: false },
   { ttq: '37004000', verification: 'notRequired', isOfflineOnly: false },

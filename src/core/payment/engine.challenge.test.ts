@@ -47,6 +47,16 @@ it.each([
   expect(getInteger).not.toHaveBeenCalled();
 });
 
+it('changes no key, counter or history entry for a challenged tap', async () => {
+  const { engine, random, runTap } = await startTestEngine();
+  jest.spyOn(random, 'getInteger').mockReturnValue(0);
+  const snapshot = engine.getSnapshot();
+
+  await runTap(SALE);
+
+  expect(engine.getSnapshot()).toEqual(snapshot);
+});
+
 it('declines the tap if the challenge cannot be stored', async () => {
   const { random, runTap, storage } = await startTestEngine();
   jest.spyOn(random, 'getInteger').mockReturnValue(0);

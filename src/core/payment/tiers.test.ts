@@ -161,6 +161,16 @@ it("applies the bank's limits in place of the defaults", () => {
   expect(decideAmount(2500, {}, limits)).toEqual(buildAllow('screen'));
 });
 
+it.each([
+  [10500, buildAllow('screen')],
+  [10501, buildRequest('app', 'amount')],
+])('abroad, below a raised screen-on total, decides %i cents as %j', (amountEurCents, expected) => {
+  const terminal = { isAbroad: true, terminalVerification: 'notRequired' };
+  const limits = { ...LIMITS, maxScreenOnTotalCents: 20000 };
+
+  expect(decideAmount(amountEurCents, terminal, limits)).toEqual(expected);
+});
+
 it('requests only an unlock exactly when unlocking lets the second tap pass', () => {
   const states = fc.record({
     paymentMode: fc.constantFrom('quick', 'secure'),
