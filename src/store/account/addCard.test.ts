@@ -40,6 +40,21 @@ it.each([
   expect(onResult.mock.calls.flat()).toEqual(expectedResults);
 });
 
+it.each([
+  [29_999, []],
+  [30_000, ['timeout']],
+])('after %i ms without a response has ended with %j', async (elapsedMs, expectedResults) => {
+  const app = await startEnrolledWallet({ cards: [] });
+  app.server.setFault('POST /wallet-cards', 'noResponse');
+  const onResult = jest.fn();
+  addVisaCard(app).then(onResult);
+  await flushPendingWork();
+
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(onResult.mock.calls.flat()).toEqual(expectedResults);
+});
+
 it('shows a card that is provisioned after the timeout at the next sync', async () => {
   const { app } = await startProvisioning();
   await jest.advanceTimersByTimeAsync(30_000);

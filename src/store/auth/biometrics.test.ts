@@ -1,5 +1,6 @@
 import { startEnrolledWallet, TEST_PIN, WRONG_PIN } from '../../../dev/fakes/testWallet';
 import { selectAppPhase } from '../appPhase';
+import { selectCounters } from '../payment/selectors';
 import { disableBiometrics, enableBiometrics, verifyBiometrics, verifyPin } from './pinThunks';
 import { selectAreBiometricsEnabled, selectAttemptsLeft } from './selectors';
 
@@ -17,6 +18,15 @@ it('unlocks the app', async () => {
   await app.dispatch(verifyBiometrics(PROMPT));
 
   expect(app.select(selectAppPhase)).toBe('wallet');
+});
+
+it('resets the totals', async () => {
+  const app = await startAtAppUnlock();
+  await app.tap({ amountMinor: 2000 });
+
+  await app.dispatch(verifyBiometrics(PROMPT));
+
+  expect(app.select(selectCounters).unlockedTotalCents).toBe(0);
 });
 
 it('does not count a failure as a PIN attempt', async () => {
@@ -42,15 +52,27 @@ it('fails on a locked wallet', async () => {
   expect(await app.dispatch(verifyBiometrics(PROMPT))).toBe('failed');
 });
 
-it('is disabled from a change of enrolled fingers until the PIN is entered', async () => {
-  const app = await startAtAppUnlock();
-  app.phone.update({ hasBiometricEnrolmentChanged: true });
+describe('after a change of enrolled fingers', () => {
+  async function startAfterEnrolmentChange() {
+    const app = await startAtAppUnlock();
+    app.phone.update({ hasBiometricEnrolmentChanged: true });
+    await app.dispatch(verifyBiometrics(PROMPT));
+    return app;
+  }
 
-  await app.dispatch(verifyBiometrics(PROMPT));
-  expect(app.select(selectAreBiometricsEnabled)).toBe(false);
+  it('is disabled', async () => {
+    const app = await startAfterEnrolmentChange();
 
-  await app.dispatch(verifyPin(TEST_PIN));
-  expect(await app.dispatch(verifyBiometrics(PROMPT))).toBe('passed');
+    expect(app.select(selectAreBiometricsEnabled)).toBe(false);
+  });
+
+  it('passes again once the PIN is entered', async () => {
+    const app = await startAfterEnrolmentChange();
+
+    await app.dispatch(verifyPin(TEST_PIN));
+
+    expect(await app.dispatch(verifyBiometrics(PROMPT))).toBe('passed');
+  });
 });
 
 it('cannot be enabled without the PIN', async () => {

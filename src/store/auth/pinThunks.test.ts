@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../dev/fakes/testCards';
 import {
   flushPendingWork,
   startEnrolledWallet,
@@ -29,12 +30,29 @@ async function clearLock(app, clearedLockNumber) {
 }
 
 describe('a PIN check', () => {
-  it('passes at the fifth attempt and restores all attempts', async () => {
+  it('passes at the fifth attempt', async () => {
     const app = await startEnrolledWallet();
     await enterWrongPin(app, 4);
 
     expect(await app.dispatch(verifyPin(TEST_PIN))).toBe('passed');
+  });
+
+  it('restores all attempts', async () => {
+    const app = await startEnrolledWallet();
+    await enterWrongPin(app, 4);
+
+    await app.dispatch(verifyPin(TEST_PIN));
+
     expect(app.select(selectAttemptsLeft)).toBe(5);
+  });
+
+  it('keeps its failures across a sync', async () => {
+    const app = await startEnrolledWallet();
+    await enterWrongPin(app, 3);
+
+    await app.dispatch(syncWallet());
+
+    expect(app.select(selectAttemptsLeft)).toBe(2);
   });
 
   it('sends no lock when the fifth attempt passes', async () => {
@@ -108,6 +126,27 @@ describe('the lock', () => {
     await flushPendingWork();
 
     expect(app.server.state.device).toMatchObject({ status: 'locked', lockNumber: 1 });
+  });
+
+  it('is sent again after a server error', async () => {
+    const app = await startEnrolledWallet();
+    app.server.setFault('POST /devices/{device_id}/lock', { status: 503 });
+    await enterWrongPin(app, 5);
+    app.server.setFault('POST /devices/{device_id}/lock', null);
+
+    await app.dispatch(syncWallet());
+
+    expect(app.server.state.device.lockNumber).toBe(1);
+  });
+
+  it('stops refills', async () => {
+    const app = await startLockedWallet();
+    const requests = app.server.getRequests('POST /devices/{device_id}/keys');
+    app.clock.advanceTime(90 * DAY_MS);
+
+    await app.dispatch(syncWallet());
+
+    expect(app.server.getRequests('POST /devices/{device_id}/keys')).toEqual(requests);
   });
 
   it('is not sent again once the server has acknowledged it', async () => {

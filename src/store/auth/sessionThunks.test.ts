@@ -19,6 +19,12 @@ async function refuseSessionOnce(app) {
   app.server.setFault('GET /sync', null);
 }
 
+async function startLockedWallet() {
+  const app = await startEnrolledWallet();
+  await Promise.all(Array.from({ length: 5 }, () => app.dispatch(verifyPin(WRONG_PIN))));
+  return app;
+}
+
 const listStoredKeys = ({ phone }) => [
   ...phone.platform.keychain.items.keys(),
   ...phone.platform.storage.items.keys(),
@@ -85,15 +91,31 @@ describe('after a 401', () => {
     expect(app.select(selectHistory)).toHaveLength(1);
   });
 
-  it('a locked wallet opens Sign-in, and is still locked afterwards', async () => {
-    const app = await startEnrolledWallet();
-    await Promise.all(Array.from({ length: 5 }, () => app.dispatch(verifyPin(WRONG_PIN))));
+  it('a locked wallet opens Sign-in', async () => {
+    const app = await startLockedWallet();
 
     await refuseSessionOnce(app);
+
     expect(app.select(selectAppPhase)).toBe('signIn');
+  });
+
+  it('a sign-in keeps the lock', async () => {
+    const app = await startLockedWallet();
+    await refuseSessionOnce(app);
 
     await app.dispatch(signIn());
+
     expect(app.select(selectAppPhase)).toBe('locked');
+  });
+
+  it('a sign-in names the phone and the device to resume', async () => {
+    const app = await startEnrolledWallet();
+    await refuseSessionOnce(app);
+
+    await app.dispatch(signIn());
+
+    const { body } = app.server.getRequests('POST /session').at(-1);
+    expect(body).toMatchObject({ hardwareId: 'fake-phone', resumeDeviceId: 'device-1' });
   });
 
   it('a removed device starts from a wiped wallet', async () => {

@@ -6,8 +6,11 @@ import {
 } from '../../../dev/fakes/testWallet';
 import { selectAppPhase } from '../appPhase';
 import { verifyPin } from '../auth/pinThunks';
-import { selectKeyCount, selectTapReadiness } from '../payment/selectors';
+import { selectKeyCount, selectTapFlow, selectTapReadiness } from '../payment/selectors';
+import { syncWallet } from '../sync/thunks';
 import { selectDeviceFailures } from './selectors';
+
+const REVOCATION = 'POST /devices/{device_id}/key-revocations';
 
 const getKeyCount = (app) => app.select((state) => selectKeyCount(state, 'wallet-card-1'));
 
@@ -53,16 +56,55 @@ it.each([{ isNfcOn: false }, { nfcAvailability: 'notEligible' }])(
   },
 );
 
-it.each([{ hasScreenLock: false }, { isDeveloperModeOn: true }])(
-  'declines a tap and wipes the keys with %j',
-  async (switches) => {
-    const app = await startEnrolledWallet();
-    app.phone.update({ isAppOpen: false, ...switches });
+describe.each([{ hasScreenLock: false }, { isDeveloperModeOn: true }])(
+  'a tap with %j',
+  (switches) => {
+    it('is declined', async () => {
+      const app = await startEnrolledWallet();
+      app.phone.update({ isAppOpen: false, ...switches });
 
-    expect(await app.tap({ amountMinor: 100 })).toEqual({ outcome: 'declined' });
-    expect(getKeyCount(app)).toBe(0);
+      expect(await app.tap({ amountMinor: 100 })).toEqual({ outcome: 'declined' });
+    });
+
+    it('wipes the keys', async () => {
+      const app = await startEnrolledWallet();
+      app.phone.update({ isAppOpen: false, ...switches });
+
+      await app.tap({ amountMinor: 100 });
+
+      expect(getKeyCount(app)).toBe(0);
+    });
   },
 );
+
+it('declines a tap with reason deviceCheckFailed once root is detected', async () => {
+  const app = await startEnrolledWallet();
+  await changeSettingsAndReturn(app, { isRooted: true });
+
+  await app.tap({ amountMinor: 100 });
+
+  expect(app.select(selectTapFlow).decline.reason).toBe('deviceCheckFailed');
+});
+
+it('wipes the keys after a tap on a phone that was rooted in the background', async () => {
+  const app = await startEnrolledWallet();
+  app.phone.update({ isAppOpen: false, isRooted: true });
+
+  await app.tap({ amountMinor: 100 });
+
+  expect(getKeyCount(app)).toBe(0);
+});
+
+it('sends a revocation again after a server error', async () => {
+  const app = await startEnrolledWallet();
+  app.server.setFault(REVOCATION, { status: 503 });
+  await changeSettingsAndReturn(app, { isRooted: true });
+  app.server.setFault(REVOCATION, null);
+
+  await app.dispatch(syncWallet());
+
+  expect(app.server.getRequests(REVOCATION)).toHaveLength(2);
+});
 
 it('revokes only the keys that were not used', async () => {
   const app = await startEnrolledWallet();
@@ -70,7 +112,7 @@ it('revokes only the keys that were not used', async () => {
 
   await changeSettingsAndReturn(app, { isRooted: true });
 
-  expect(app.server.getRequests('POST /devices/{device_id}/key-revocations')).toMatchObject([
+  expect(app.server.getRequests(REVOCATION)).toMatchObject([
     { body: { walletCardId: 'wallet-card-1', firstAtc: 2, lastAtc: 10 } },
   ]);
 });

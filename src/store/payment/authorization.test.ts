@@ -63,14 +63,17 @@ describe('an unlock request', () => {
     expect((await app.tap({ amountMinor: 2000 })).outcome).toBe('online');
   });
 
-  it('is dropped when the phone is unlocked a minute later', async () => {
+  it.each([
+    [59_999, 'tapAgain'],
+    [60_000, undefined],
+  ])('that is answered after %i ms continues to step %s', async (delayMs, expectedStep) => {
     const app = await startOnLockedPhone();
     await app.tap({ amountMinor: 2000 });
-    app.clock.advanceTime(60_000);
 
+    app.clock.advanceTime(delayMs);
     app.phone.update({ isLocked: false });
 
-    expect(app.select(selectTapFlow)).toBeNull();
+    expect(app.select(selectTapFlow)?.step).toBe(expectedStep);
   });
 });
 
@@ -167,6 +170,24 @@ describe('Confirm payment', () => {
     app.phone.update({ isLocked: false });
 
     expect((await app.tap(LARGE_SALE)).outcome).toBe('seePhone');
+  });
+
+  it('is voided by a switch to secure mode', async () => {
+    const app = await startEnrolledWallet();
+    app.dispatch(confirmNextPayment());
+
+    await app.dispatch(setPaymentMode('secure'));
+
+    expect((await app.tap(LARGE_SALE)).outcome).toBe('seePhone');
+  });
+
+  it('accepts a check that passed 10 s earlier', async () => {
+    const app = await startEnrolledWallet();
+    app.clock.advanceTime(10_000);
+
+    app.dispatch(confirmNextPayment());
+
+    expect(app.select(selectPreAuth)).toMatchObject({ scope: null });
   });
 
   it('needs a check of its own', async () => {
