@@ -102,26 +102,8 @@ export function createRoutes(state: ServerState, clock: Clock): Routes {
     '/session': { post: () => ({ deviceId: state.device.id, sessionToken: getSessionToken() }) },
     '/sync': {
       get() {
-        const {
-          config,
-          device,
-          walletCards,
-          transactions,
-          limits,
-          exchangeRates,
-          bankCountryCode,
-        } = state;
-        const sessionToken = getSessionToken();
-        return {
-          sessionToken,
-          config,
-          device,
-          walletCards,
-          transactions,
-          limits,
-          exchangeRates,
-          bankCountryCode,
-        };
+        const { eligibleCards, otherDevices, newCardStatus, issuedKeyCounts, ...synced } = state;
+        return { ...synced, sessionToken: getSessionToken() };
       },
     },
     '/cards/eligible': {
