@@ -164,6 +164,17 @@ describe('Sign out', () => {
     expect(listStoredKeys(app)).toEqual([]);
   });
 
+  it('removes the notice of a tap that was declined in the background', async () => {
+    const app = await startEnrolledWallet();
+    app.phone.update({ isAppOpen: false });
+    await app.tap({ amountMinor: 100, isOfflineOnly: true });
+
+    await app.dispatch(signOut());
+    await flushPendingWork();
+
+    expect(app.phone.getState().notices).toEqual([]);
+  });
+
   it('removes the device on the server', async () => {
     const app = await startEnrolledWallet();
 

@@ -3,6 +3,7 @@ import { getApiFailure } from '../../core/api/errors';
 import type { ApiFailure } from '../../core/api/types';
 import { requestAuthorizationGrant } from '../../core/auth/bankSignIn';
 import { startBackgroundTask } from '../backgroundTask';
+import { cancelTapNotice } from '../payment/notices';
 import { selectHistory } from '../payment/selectors';
 import { refreshPaymentSnapshot } from '../payment/snapshot';
 import { NEW_WALLET_PREFERENCES } from '../preferences/slice';
@@ -21,6 +22,7 @@ export function wipeWallet(): AppThunk<Promise<void>> {
     // First, because a start without credentials repeats the wipe.
     await credentials.clear();
     dispatch(revokeAuthorizations());
+    dispatch(cancelTapNotice());
     await Promise.all([
       engine.reset(),
       account.remove(),
