@@ -1,9 +1,5 @@
 import { buildCardKeys, CARDS, VISA_CARD } from '../../../dev/fakes/testCards';
-import {
-  createTestPlatform,
-  loadTestEngine,
-  startTestEngine,
-} from '../../../dev/fakes/testEngine';
+import { createTestPlatform, loadTestEngine, startTestEngine } from '../../../dev/fakes/testEngine';
 import { createPaymentEngine } from './engine';
 
 const SALE = { amountMinor: 1200 };
