@@ -1,6 +1,10 @@
+const { stopTestWallets } = require('./dev/fakes/runningWallets');
+
 require('react-native-reanimated').setUpTests();
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+afterEach(stopTestWallets);

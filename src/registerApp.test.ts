@@ -1,4 +1,3 @@
-import { stopTestWallets } from '../dev/fakes/runningWallets';
 import { flushPendingWork, startEnrolledWallet } from '../dev/fakes/testWallet';
 import { runTerminal } from '../dev/terminal/terminal';
 import * as walletFactory from './createWallet';
@@ -6,8 +5,6 @@ import { registerApp } from './registerApp';
 
 jest.mock('./App', () => ({}));
 jest.mock('react-native-url-polyfill/auto', () => ({}));
-
-afterEach(stopTestWallets);
 
 it('retries a failed start when the phone is unlocked', async () => {
   const { phone, wallet } = await startEnrolledWallet();

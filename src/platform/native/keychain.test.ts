@@ -1,5 +1,4 @@
 import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
-import { stopTestWallets } from '../../../dev/fakes/runningWallets';
 import { flushPendingWork, startEnrolledWallet, TEST_PIN } from '../../../dev/fakes/testWallet';
 import { selectWalletCards } from '../../store/account/selectors';
 import { selectAppPhase } from '../../store/appPhase';
@@ -48,8 +47,6 @@ function createFakeLibrary() {
 function openKeychain(library, storage = createMemoryStorage()) {
   return createKeychain(library, { os: 'ios', storage });
 }
-
-afterEach(stopTestWallets);
 
 it('keeps an entry across a restart', async () => {
   const library = createFakeLibrary();
