@@ -15,7 +15,7 @@ test('a customer chooses a card, then removes it', async ({ preview, captureStat
   await captureState('card-detail-active', 'Number on receipts');
 
   await app.pressButton('Use for next payment');
-  await captureState('dashboard-next-payment-card', app.getText(/^Next payment$/));
+  await captureState('dashboard-next-payment-card', app.getText(/^Pays next$/));
 
   await app.getCard(BUSINESS_CREDIT).click();
   await app.pressButton('Remove');

@@ -48,7 +48,7 @@ export function StatusMessage({
           color="foreground-muted"
           className="text-center"
         >
-          {body}
+          {hasLargeText ? body : joinLastWords(body)}
         </Text>
       </View>
       {children}

@@ -3,10 +3,21 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 
-export function ValueRow({ label, value }: { label: string; value: ReactNode }): ReactNode {
+interface ValueRowProps {
+  label: string;
+  value: ReactNode;
+  /** Puts `value` below `label`, even if both fit on one line. */
+  isStacked?: boolean;
+}
+
+export function ValueRow({ label, value, isStacked = false }: ValueRowProps): ReactNode {
   return (
     <View accessible className="min-h-12 justify-center py-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View
+        className={
+          isStacked ? 'items-start' : 'flex-row flex-wrap items-center justify-between gap-x-3'
+        }
+      >
         <Text variant="small" color="foreground-muted" className="shrink">
           {label}
         </Text>

@@ -52,12 +52,20 @@
   gap: 12px;
 }
 
-.field :is(select, input:not([role='switch'])) {
+.field :where(select, input:not([role='switch'])) {
   width: 144px;
   height: 30px;
   padding: 0 8px;
   border-radius: 8px;
   background: var(--color-surface-muted);
+}
+
+.field select {
+  appearance: none;
+  background:
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 10 6'%3E%3Cpath d='m1 1 4 4 4-4' fill='none' stroke='gray' stroke-width='1.5'/%3E%3C/svg%3E")
+      right 10px center / 10px no-repeat,
+    var(--color-surface-muted);
 }
 
 .field input::placeholder {

@@ -46,7 +46,7 @@ export function SystemPrompt({ phone }: PhoneProps): ReactNode {
         phone.answerBiometricPrompt('passed'),
       [state.biometricPrompt.cancelLabel]: () => phone.answerBiometricPrompt('failed'),
     };
-    const glyph = isFace ? 'face-recognition' : 'fingerprint';
+    const glyph = isFace ? 'line-scan' : 'fingerprint';
     return <Prompt glyph={glyph} title={state.biometricPrompt.title} actions={actions} />;
   }
   if (state.presentmentMessage) {

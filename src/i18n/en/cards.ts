@@ -8,7 +8,7 @@ export const card = {
   networkProduct: { debit: '{{network}} debit', credit: '{{network}} credit' },
   status: { active: 'Active', provisioning: 'Being added', suspended: 'Suspended' },
   default: 'Default',
-  nextPayment: 'Next payment',
+  nextPayment: 'Pays next',
   shortName: '{{network}} {{last4}}',
   maskedName: '{{network}} ••••\u00A0{{last4}}',
   maskedNumber: '•••• {{last4}}',

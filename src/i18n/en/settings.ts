@@ -20,7 +20,7 @@ export const security = {
     quick: { title: 'Pay quickly', hint: 'Small payments need no PIN' },
     secure: { title: 'Pay securely', hint: 'PIN or biometrics for every payment' },
   },
-  limits: '{{amount}} each · {{total}} total',
+  limits: 'Up to {{amount}} · {{total}} in total',
   largerPayments: 'Larger payments',
   abroadFootnote: 'Abroad, the terminal may use different limits.',
   unlockSection: 'Unlocking the app',

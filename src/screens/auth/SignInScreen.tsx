@@ -53,6 +53,7 @@ export function SignInScreen(): ReactNode {
   }
 
   const banner = renderBanner();
+  const needsSupport = failure === 'device_locked' || failure === 'device_limit_reached';
   const compactCardWidth = banner ? 120 : 184;
   return (
     <Screen
@@ -60,9 +61,7 @@ export function SignInScreen(): ReactNode {
       footer={
         <>
           {banner}
-          {(failure === 'device_locked' || failure === 'device_limit_reached') && (
-            <SupportButton variant="secondary" />
-          )}
+          {needsSupport && <SupportButton variant="secondary" />}
           <Button
             label={t('signIn.action')}
             pendingLabel={t('signIn.waiting')}
@@ -72,7 +71,9 @@ export function SignInScreen(): ReactNode {
       }
     >
       <View className="grow-[2] justify-center py-2">
-        <CardStack cardWidth={isCompact ? compactCardWidth : 284} />
+        {!(isCompact && needsSupport) && (
+          <CardStack cardWidth={isCompact ? compactCardWidth : 284} />
+        )}
       </View>
       <View className="grow gap-2">
         <Text role="heading" variant={isCompact ? 'title' : 'amount'}>

@@ -56,7 +56,7 @@ describe('an active card', () => {
   it('returns the next payment to the default card', async () => {
     const app = await renderCardDetail();
     await pressButton('Use for next payment');
-    await pressButton(/^Mastercard 7730.*Next payment/);
+    await pressButton(/^Mastercard 7730.*Pays next/);
 
     await pressButton('Use default card instead');
     await app.tap({ amountMinor: 500 });

@@ -76,16 +76,14 @@ export function ResultStep({ entryId, onClose }: StepProps & { entryId: string }
   return (
     <Screen
       footer={
-        <>
-          <ResultActions
-            declinedCardId={isCardDeclined ? entry.card.id : undefined}
-            onClose={onClose}
-          />
-          {entry && refersToSupport(entry) && <SupportButton variant="secondary" />}
-        </>
+        <ResultActions
+          declinedCardId={isCardDeclined ? entry.card.id : undefined}
+          onClose={onClose}
+        />
       }
     >
       {entry && <PaymentReceipt entry={entry} isLive />}
+      {entry && refersToSupport(entry) && <SupportButton variant="secondary" />}
     </Screen>
   );
 }

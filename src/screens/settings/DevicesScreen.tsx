@@ -14,8 +14,8 @@ import { Text } from '../../components/Text';
 import type { DeviceSummary } from '../../core/api/types';
 import { usePlatform } from '../../hooks/useAppContext';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { formatDateTime } from '../../i18n/dateText';
-import { joinPhrases } from '../../i18n/lineBreaks';
 import { selectBankConfig } from '../../store/account/selectors';
 import { selectDeviceId } from '../../store/auth/selectors';
 import { useGetDevicesQuery } from '../../store/queries';
@@ -25,10 +25,9 @@ import { SupportRow } from './SupportRow';
 function DeviceRow({ device }: { device: DeviceSummary }): ReactNode {
   const { t } = useTranslation();
   const { clock } = usePlatform();
+  const { isCompact } = useLayout();
   const isThisPhone = useAppSelector(selectDeviceId) === device.id;
-  const lastUsed = joinPhrases([
-    formatDateTime(t, Date.parse(device.lastUsedAt), clock.getTimeMs()),
-  ]);
+  const lastUsed = formatDateTime(t, Date.parse(device.lastUsedAt), clock.getTimeMs());
   const lockedBadge = device.status === 'locked' && (
     <Badge label={t('devices.locked')} tone="danger" />
   );
@@ -37,6 +36,7 @@ function DeviceRow({ device }: { device: DeviceSummary }): ReactNode {
     <Row
       leading={<IconTile icon="cellphone" />}
       title={device.label}
+      isStacked={isCompact}
       subtitle={t('devices.summary', { count: device.cardCount, lastUsed })}
       detail={isThisPhone ? <Badge label={t('devices.thisPhone')} tone="success" /> : lockedBadge}
     />

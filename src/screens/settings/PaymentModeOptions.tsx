@@ -11,6 +11,7 @@ import type { PaymentMode } from '../../core/payment/types';
 import { usePlatform } from '../../hooks/useAppContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { formatLimit } from '../../i18n/amountText';
 import { selectLimits } from '../../store/account/selectors';
 import { selectPaymentMode } from '../../store/preferences/selectors';
@@ -45,6 +46,7 @@ export function PaymentModeOptions(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { os } = usePlatform();
+  const { isCompact } = useLayout();
   const limits = useAppSelector(selectLimits);
 
   function describeLimits(amountCents: number, totalCents: number): string {
@@ -63,17 +65,23 @@ export function PaymentModeOptions(): ReactNode {
       >
         {limits && os === 'android' && (
           <ValueRow
+            isStacked={isCompact}
             label={t('payment.authLevel.screen')}
             value={describeLimits(limits.maxScreenOnAmountCents, limits.maxScreenOnTotalCents)}
           />
         )}
         {limits && (
           <ValueRow
+            isStacked={isCompact}
             label={t('payment.authLevel.unlock')}
             value={describeLimits(limits.maxUnlockedAmountCents, limits.maxUnlockedTotalCents)}
           />
         )}
-        <ValueRow label={t('payment.authLevel.app')} value={t('security.largerPayments')} />
+        <ValueRow
+          isStacked={isCompact}
+          label={t('payment.authLevel.app')}
+          value={t('security.largerPayments')}
+        />
       </ModeOption>
       <ModeOption
         mode="secure"

@@ -33,7 +33,7 @@ describe('the payment mode', () => {
     server.state.limits.maxScreenOnAmountCents = 2500;
     await runAndRender(server.publishChange);
 
-    expect(screen.getByText('€25 each · €65 total')).toBeOnTheScreen();
+    expect(screen.getByText('Up to €25 · €65 in total')).toBeOnTheScreen();
   });
 
   it('has no screen-on tier on iOS', async () => {
