@@ -80,6 +80,7 @@ describe.each([{ hasScreenLock: false }, { isDeveloperModeOn: true }])(
 it('names the failed check when it declines a tap on a rooted phone', async () => {
   const app = await startEnrolledWallet();
   await changeSettingsAndReturn(app, { isRooted: true });
+  app.phone.update({ isAppOpen: false });
 
   await app.tap({ amountMinor: 100 });
 
