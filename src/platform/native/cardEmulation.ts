@@ -1,5 +1,5 @@
-import { base64 } from '@scure/base';
 import { Mutex } from 'async-mutex';
+import { fromByteArray as encodeBase64, toByteArray as decodeBase64 } from 'base64-js';
 
 import type { ApduHandler, CardEmulation, CrashReporter } from '../types';
 import type { CommandEvent, Spec as WalletModule } from './specs/NativeWallet';
@@ -20,9 +20,9 @@ export function createCardEmulation(
   async function answerCommand(handler: ApduHandler, event: CommandEvent): Promise<void> {
     let response: Uint8Array = STATUS_UNKNOWN_ERROR;
     try {
-      response = await handler.handleCommand(base64.decode(event.apduBase64), event.phoneState);
+      response = await handler.handleCommand(decodeBase64(event.apduBase64), event.phoneState);
     } finally {
-      walletModule.sendResponse(event.commandId, base64.encode(response));
+      walletModule.sendResponse(event.commandId, encodeBase64(response));
     }
   }
 
