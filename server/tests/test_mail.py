@@ -1,4 +1,7 @@
+from unittest.mock import AsyncMock
+
 import pytest
+from fastapi_mail import FastMail
 from sqlalchemy import func, select, update
 
 from taplet.mail.delivery import send_pending_mail
@@ -28,6 +31,16 @@ def test_new_phone_is_reported_to_address_in_id_token(enrol_phone, worker, smtp_
 
     [message] = smtp_server.messages
     assert message["To"].addresses[0].addr_spec == "a.jansen@example.com"
+
+
+@pytest.mark.parametrize("email", ["anna@müller.example.com", "anna@xn--mller-kva.example.com"])
+def test_address_with_internationalized_domain_gets_mail(enrol_phone, worker, smtp_server, email):
+    enrol_phone(claims={"email": email})
+
+    deliver_mail(worker)
+
+    [message] = smtp_server.messages
+    assert message["To"].addresses[0].addr_spec == "anna@xn--mller-kva.example.com"
 
 
 def test_resumed_phone_is_not_reported_as_new(phone, enrol_phone, worker, smtp_server):
@@ -144,6 +157,16 @@ def test_refused_message_does_not_delay_others(enrol_phone, worker, smtp_server)
 
 
 @pytest.mark.usefixtures("phone")
+def test_message_that_crashes_job_is_rescheduled(worker, database, monkeypatch):
+    monkeypatch.setattr(FastMail, "send_message", AsyncMock(side_effect=RuntimeError))
+
+    with pytest.raises(RuntimeError):
+        deliver_mail(worker)
+
+    assert database.scalar(select(PendingMail.attempt_count)) == 1
+
+
+@pytest.mark.usefixtures("phone")
 @pytest.mark.parametrize(("attempt_count", "expected_count"), [(78, 1), (79, 0)])
 def test_message_is_abandoned_after_80_attempts(
     worker, smtp_server, database, attempt_count, expected_count
@@ -156,7 +179,7 @@ def test_message_is_abandoned_after_80_attempts(
     assert database.scalar(select(func.count(PendingMail.id))) == expected_count
 
 
-@pytest.mark.parametrize("email", [None, "not an address"])
+@pytest.mark.parametrize("email", [None, "not an address", "zoë@example.com"])
 def test_message_without_valid_recipient_is_dropped(enrol_phone, worker, database, email):
     enrol_phone(claims={"email": email})
 

@@ -2,9 +2,10 @@ from datetime import UTC, datetime, timedelta
 
 import structlog
 from aiosmtplib import SMTPException, SMTPRecipientsRefused, SMTPResponseException
+from email_validator import EmailNotValidError, validate_email
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
-from pydantic import ValidationError
+from pydantic import NameEmail
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -46,6 +47,11 @@ async def send_pending_mail(session: AsyncSession, settings: WorkerSettings) -> 
             # of timeouts would keep the worker from provisioning cards.
             if not isinstance(error, SMTPResponseException | SMTPRecipientsRefused):
                 return
+        except Exception:
+            # Otherwise this message would stay first in the outbox and block all others.
+            await _schedule_retry(session, mail)
+            await session.commit()
+            raise
         else:
             await session.delete(mail)
             await session.commit()
@@ -53,17 +59,26 @@ async def send_pending_mail(session: AsyncSession, settings: WorkerSettings) -> 
 
 async def _send_mail(session: AsyncSession, settings: WorkerSettings, mail: PendingMail) -> None:
     customer = await session.get_one(Customer, mail.device.customer_id)
-    try:
-        message = MessageSchema(
-            recipients=[customer.email],
-            subject=SUBJECTS[mail.kind],
-            body=render_body(mail, settings),
-            subtype=MessageType.plain,
-        )
-    except ValidationError:
+    address = _encode_address(customer.email or "")
+    if address is None:
         logger.warning("mail_recipient_missing_or_invalid", device_id=mail.device_id)
         return
+    message = MessageSchema(
+        # Pydantic would decode the Punycode domain of a plain string.
+        recipients=[NameEmail(name="", email=address)],
+        subject=SUBJECTS[mail.kind],
+        body=render_body(mail, settings),
+        subtype=MessageType.plain,
+    )
     await _create_mailer(settings).send_message(message)
+
+
+def _encode_address(email: str) -> str | None:
+    """Return the ASCII form that fastapi-mail requires, or None if `email` has none."""
+    try:
+        return validate_email(email, check_deliverability=False).ascii_email
+    except EmailNotValidError:
+        return None
 
 
 async def _schedule_retry(session: AsyncSession, mail: PendingMail) -> None:
