@@ -124,6 +124,23 @@ def test_search_is_audited(support):
     assert get_latest_event(support)["query"] == "anna"
 
 
+@pytest.mark.parametrize(
+    "query", ["4111111111111111", "4111 1111 1111 1111", "4111-1111-1111-1111"]
+)
+def test_card_number_in_search_is_redacted_in_audit_log(support, query):
+    support.get_json("/admin/devices", query=query)
+
+    assert get_latest_event(support)["query"] == "[redacted]"
+
+
+def test_numeric_customer_id_is_kept_in_audit_log(support, enrol_phone):
+    enrol_phone("1000000000000017")
+
+    support.get_json("/admin/devices", query="1000000000000017")
+
+    assert get_latest_event(support)["query"] == "1000000000000017"
+
+
 @pytest.fixture
 def failing_audit_log(support, database):
     database.execute(text("ALTER TABLE audit_events ADD CONSTRAINT fault CHECK (false) NOT VALID"))

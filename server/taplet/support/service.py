@@ -1,5 +1,6 @@
 """An agent's actions. Each commits its audit event in the transaction of the action."""
 
+import re
 from uuid import UUID
 
 from sqlalchemy import func, select, tuple_
@@ -27,6 +28,7 @@ from taplet.wallet_cards.schemas import serialize_wallet_card
 from taplet.wallet_cards.service import list_wallet_cards
 
 _MAX_DECLINE_COUNT = 10
+_CARD_NUMBER_PATTERN = re.compile(r"\d([ -]?\d){12,}")
 
 _LAST_PAYMENT_AT = select(func.max(Authorization.at)).where(
     Authorization.device_id == Device.id, Authorization.atc.is_not(None)
@@ -54,8 +56,10 @@ async def search_devices(
             tuple_(Device.enrolled_at, Device.id) < (last_device.enrolled_at, last_device.id)
         )
     rows = (await session.execute(statement)).all()
+    # An agent may try the caller's card number, and an audit event can never be erased.
+    query = search.query if rows else _CARD_NUMBER_PATTERN.sub("[redacted]", search.query)
     session.add(
-        AuditEvent(username=agent.username, action=AuditAction.DEVICES_SEARCHED, query=search.query)
+        AuditEvent(username=agent.username, action=AuditAction.DEVICES_SEARCHED, query=query)
     )
     await session.commit()
 
