@@ -35,6 +35,14 @@ def test_search_shows_last_payment_of_each_device(support, bank, phone, card, en
     ]
 
 
+def test_declined_attempt_is_not_shown_as_last_payment(support, bank, phone, card):
+    support.remove_device(phone.id)
+
+    bank.authorize_payment(card.build_payment())
+
+    assert support.get_json(f"/admin/devices/{phone.id}")["lastPaymentAt"] is None
+
+
 def test_search_is_paged_newest_first(support, enrol_phone):
     first_id, second_id, third_id = [enrol_phone().id for _ in range(3)]
 

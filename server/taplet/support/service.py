@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from taplet.authorizations.models import Authorization
+from taplet.authorizations.models import Authorization, TransactionStatus
 from taplet.customers.models import Customer
 from taplet.devices.locking import get_device_for_update
 from taplet.devices.models import Device, DeviceStatus
@@ -31,7 +31,9 @@ _MAX_DECLINE_COUNT = 10
 _CARD_NUMBER_PATTERN = re.compile(r"\d([ -]?\d){12,}")
 
 _LAST_PAYMENT_AT = select(func.max(Authorization.at)).where(
-    Authorization.device_id == Device.id, Authorization.atc.is_not(None)
+    Authorization.device_id == Device.id,
+    Authorization.atc.is_not(None),
+    Authorization.status != TransactionStatus.DECLINED,
 )
 _SELECT_DEVICES = select(
     *Device.__table__.columns, Customer.email, _LAST_PAYMENT_AT.label("last_payment_at")
