@@ -16,7 +16,9 @@ def get_latest_event(support):
     return support.get_json("/admin/audit-events")["items"][0]
 
 
-@pytest.mark.parametrize("query", ["anna", "anna@example.com", " Anna@Example.com\n"])
+@pytest.mark.parametrize(
+    "query", ["anna", "anna@example.com", " Anna@Example.com\n", "\u200banna@example.com\u200e"]
+)
 def test_search_finds_devices_of_one_customer(support, phone, enrol_phone, query):
     enrol_phone("bram")
 
