@@ -2,6 +2,7 @@ import gzip
 import json
 
 import pytest
+from fastapi import WebSocketDisconnect
 from sqlalchemy import text
 
 from tests.harness.clients import ISSUER_API_KEY, Bank, get_problem, read_json
@@ -63,6 +64,16 @@ def test_liveness_does_not_need_database(api_without_database):
 
 def test_readiness_needs_database(api_without_database):
     assert get_problem(api_without_database.get("/health/ready")) == (503, "service_unavailable")
+
+
+def test_websocket_closes_with_try_again_later_without_database(api_without_database, phone):
+    with api_without_database.websocket_connect("/live") as websocket:
+        websocket.send_json({"sessionToken": phone.session["sessionToken"]})
+
+        with pytest.raises(WebSocketDisconnect) as disconnect:
+            websocket.receive_json()
+
+    assert disconnect.value.code == 1013
 
 
 def test_request_id_of_caller_is_returned(api):

@@ -2,8 +2,10 @@ import asyncio
 from contextlib import suppress
 from uuid import UUID
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from taplet.database import create_session
 from taplet.errors import InvalidBearerTokenError
@@ -32,6 +34,9 @@ async def stream_changes(websocket: WebSocket, resources: ResourcesDep) -> None:
             device_id = await _authenticate_client(websocket, resources)
         except (InvalidBearerTokenError, ValidationError, TimeoutError):
             await websocket.close(_UNAUTHORIZED_CLOSE_CODE)
+            return
+        except (OperationalError, PoolTimeoutError):
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
             return
 
         with resources.change_subscriber.watch_device(device_id) as change_event:
