@@ -99,6 +99,14 @@ def test_validation_error_names_field_without_its_value(bank, card):
     assert find_secrets(response.text, card) == []
 
 
+def test_validation_error_names_incorrect_content_type(api):
+    headers = {"Content-Type": "application/x-www-form-urlencoded"}
+
+    response = api.post("/admin/session", content=b"{}", headers=headers)
+
+    assert response.json()["detail"] == "Content-Type must be application/json"
+
+
 def test_crash_is_logged_without_secrets(processes, card, crashing_payment):
     response = Bank(processes.start_api()).send_authorization(crashing_payment)
 

@@ -53,6 +53,11 @@ def register_problem_handlers(app: FastAPI) -> None:
     async def handle_invalid_request(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
+        # FastAPI leaves the body unparsed unless its media type is JSON.
+        if isinstance(error.body, bytes):
+            return render_problem(
+                TapletError(ErrorCode.INVALID_REQUEST, "Content-Type must be application/json")
+            )
         # FastAPI's own handler echoes the input, which can be a token number.
         detail = "; ".join(
             f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}"
