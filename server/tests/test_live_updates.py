@@ -41,6 +41,13 @@ def test_invalid_credentials_close_websocket(api, message):
     assert disconnect.value.code == 4401
 
 
+def test_session_of_agent_closes_websocket(api, support):
+    with api.websocket_connect("/live") as websocket:
+        websocket.send_json({"sessionToken": support.access_token})
+
+        assert websocket.receive()["code"] == 4401
+
+
 def test_card_change_notifies_exactly_phones_that_hold_it(
     bank, phone, card, enrol_phone, provision_card, capture_notification
 ):

@@ -2,13 +2,14 @@
 
 import json
 from contextlib import contextmanager
+from datetime import UTC, date, datetime
 
 import pytest
 import redis
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select, text, update
 from websockets.sync.client import connect
 
-from taplet.models import PaymentKey
+from taplet.models import Card, PaymentKey
 from tests.harness.clients import read_json
 from tests.harness.infrastructure import CHANGE_CHANNEL
 from tests.harness.processes import TIMEOUT_SECONDS, find_free_port, kill_process, wait_until
@@ -128,6 +129,27 @@ def test_periodic_jobs_finish_work_whose_messages_were_lost(
 
     wait_until(lambda: len(smtp_server.messages) == 2)
     wait_until(lambda: database.scalar(select(func.max(PaymentKey.atc))) == 30)
+
+
+@pytest.mark.usefixtures("card")
+def test_scheduler_expires_card(processes, phone, database):
+    database.execute(update(Card).values(expiry_month=date(2020, 1, 1)))
+
+    processes.start_worker()
+    processes.start_scheduler()
+
+    wait_until(lambda: phone.list_wallet_cards()[0]["issuerStatus"] == "expired")
+
+
+@pytest.mark.usefixtures("card")
+def test_scheduler_deletes_expired_key(processes, database):
+    expires_at = datetime(2020, 1, 1, tzinfo=UTC)
+    database.execute(update(PaymentKey).where(PaymentKey.atc == 1).values(expires_at=expires_at))
+
+    processes.start_worker()
+    processes.start_scheduler()
+
+    wait_until(lambda: database.scalar(select(func.min(PaymentKey.atc))) == 2)
 
 
 def test_websocket_tells_phone_to_sync_when_redis_returns(
