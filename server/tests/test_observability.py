@@ -2,6 +2,7 @@ import gzip
 import json
 
 import pytest
+from fastapi import WebSocketDisconnect
 from sqlalchemy import text
 
 from tests.harness.clients import ISSUER_API_KEY, Bank, get_problem, read_json
@@ -65,6 +66,16 @@ def test_readiness_needs_database(api_without_database):
     assert get_problem(api_without_database.get("/health/ready")) == (503, "service_unavailable")
 
 
+def test_websocket_closes_with_try_again_later_without_database(api_without_database, phone):
+    with api_without_database.websocket_connect("/live") as websocket:
+        websocket.send_json({"sessionToken": phone.session["sessionToken"]})
+
+        with pytest.raises(WebSocketDisconnect) as disconnect:
+            websocket.receive_json()
+
+    assert disconnect.value.code == 1013
+
+
 def test_request_id_of_caller_is_returned(api):
     response = api.get("/config", headers={"X-Request-ID": "host-42"})
 
@@ -86,6 +97,14 @@ def test_validation_error_names_field_without_its_value(bank, card):
 
     assert response.json()["detail"].startswith("body.tokenNumber: ")
     assert find_secrets(response.text, card) == []
+
+
+def test_validation_error_names_incorrect_content_type(api):
+    headers = {"Content-Type": "application/x-www-form-urlencoded"}
+
+    response = api.post("/admin/session", content=b"{}", headers=headers)
+
+    assert response.json()["detail"] == "Content-Type must be application/json"
 
 
 def test_crash_is_logged_without_secrets(processes, card, crashing_payment):

@@ -16,7 +16,9 @@ def get_latest_event(support):
     return support.get_json("/admin/audit-events")["items"][0]
 
 
-@pytest.mark.parametrize("query", ["anna", "anna@example.com", " Anna@Example.com\n"])
+@pytest.mark.parametrize(
+    "query", ["anna", "anna@example.com", " Anna@Example.com\n", "\u200banna@example.com\u200e"]
+)
 def test_search_finds_devices_of_one_customer(support, phone, enrol_phone, query):
     enrol_phone("bram")
 
@@ -33,6 +35,14 @@ def test_search_shows_last_payment_of_each_device(support, bank, phone, card, en
         ("iPhone", None),
         ("Pixel 9", phone.list_transactions()[0]["at"]),
     ]
+
+
+def test_declined_attempt_is_not_shown_as_last_payment(support, bank, phone, card):
+    support.remove_device(phone.id)
+
+    bank.authorize_payment(card.build_payment())
+
+    assert support.get_json(f"/admin/devices/{phone.id}")["lastPaymentAt"] is None
 
 
 def test_search_is_paged_newest_first(support, enrol_phone):
@@ -122,6 +132,23 @@ def test_search_is_audited(support):
     support.get_json("/admin/devices", query="anna")
 
     assert get_latest_event(support)["query"] == "anna"
+
+
+@pytest.mark.parametrize(
+    "query", ["4111111111111111", "4111 1111 1111 1111", "4111-1111-1111-1111"]
+)
+def test_card_number_in_search_is_redacted_in_audit_log(support, query):
+    support.get_json("/admin/devices", query=query)
+
+    assert get_latest_event(support)["query"] == "[redacted]"
+
+
+def test_numeric_customer_id_is_kept_in_audit_log(support, enrol_phone):
+    enrol_phone("1000000000000017")
+
+    support.get_json("/admin/devices", query="1000000000000017")
+
+    assert get_latest_event(support)["query"] == "1000000000000017"
 
 
 @pytest.fixture

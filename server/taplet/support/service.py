@@ -1,11 +1,12 @@
 """An agent's actions. Each commits its audit event in the transaction of the action."""
 
+import re
 from uuid import UUID
 
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from taplet.authorizations.models import Authorization
+from taplet.authorizations.models import Authorization, TransactionStatus
 from taplet.customers.models import Customer
 from taplet.devices.locking import get_device_for_update
 from taplet.devices.models import Device, DeviceStatus
@@ -27,9 +28,12 @@ from taplet.wallet_cards.schemas import serialize_wallet_card
 from taplet.wallet_cards.service import list_wallet_cards
 
 _MAX_DECLINE_COUNT = 10
+_CARD_NUMBER_PATTERN = re.compile(r"\d([ -]?\d){12,}")
 
 _LAST_PAYMENT_AT = select(func.max(Authorization.at)).where(
-    Authorization.device_id == Device.id, Authorization.atc.is_not(None)
+    Authorization.device_id == Device.id,
+    Authorization.atc.is_not(None),
+    Authorization.status != TransactionStatus.DECLINED,
 )
 _SELECT_DEVICES = select(
     *Device.__table__.columns, Customer.email, _LAST_PAYMENT_AT.label("last_payment_at")
@@ -54,8 +58,10 @@ async def search_devices(
             tuple_(Device.enrolled_at, Device.id) < (last_device.enrolled_at, last_device.id)
         )
     rows = (await session.execute(statement)).all()
+    # An agent may try the caller's card number, and an audit event can never be erased.
+    query = search.query if rows else _CARD_NUMBER_PATTERN.sub("[redacted]", search.query)
     session.add(
-        AuditEvent(username=agent.username, action=AuditAction.DEVICES_SEARCHED, query=search.query)
+        AuditEvent(username=agent.username, action=AuditAction.DEVICES_SEARCHED, query=query)
     )
     await session.commit()
 
