@@ -7,4 +7,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-afterEach(stopTestWallets);
+// An afterEach here would run before the testing library has unmounted the app.
+beforeEach(stopTestWallets);
+afterAll(stopTestWallets);
