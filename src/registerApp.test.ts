@@ -1,16 +1,13 @@
 import { flushPendingWork, startEnrolledWallet } from '../dev/fakes/testWallet';
 import { runTerminal } from '../dev/terminal/terminal';
-import * as walletFactory from './createWallet';
 import { registerApp } from './registerApp';
 
-jest.mock('./App', () => ({}));
 jest.mock('react-native-url-polyfill/auto', () => ({}));
 
 it('retries a failed start when the phone is unlocked', async () => {
   const { phone, wallet } = await startEnrolledWallet();
   wallet.stop();
   phone.update({ isLocked: true, isAppOpen: false });
-  jest.spyOn(walletFactory, 'createWallet').mockReturnValueOnce(wallet);
   jest.spyOn(phone.platform.keychain, 'getItem').mockRejectedValueOnce(new Error('Keystore error'));
   jest.spyOn(phone.platform.crashReporter, 'reportError').mockImplementationOnce(() => {});
   registerApp(phone.platform, jest.fn());
